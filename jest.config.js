@@ -1,0 +1,28 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+const PURE_DIRECTORIES = '<rootDir>/src/(calc|domain|format|storage)/';
+
+/** Tests that touch React Native run once for each platform. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper,
+    testMatch: ['<rootDir>/{src,tests,dev,plugins,modules}/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: [PURE_DIRECTORIES],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'pure',
+      testEnvironment: 'node',
+      moduleNameMapper,
+      testMatch: [`${PURE_DIRECTORIES}**/*.test.ts`],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
