@@ -1,0 +1,47 @@
+import { computeExactValue } from './parser';
+import { ONE, type Rational, ZERO } from './rational';
+import { roundRational } from './rounding';
+
+/** Includes the brackets. A longer fraction would leave too little of the expression to type in. */
+const MAX_FRACTION_LENGTH = 60;
+
+/**
+ * Returns the operand that carries a saved result into another expression: `entry.result` if it
+ * is exact, else a reduced fraction. Falls back to `entry.result` if the fraction is too long or
+ * `entry.expression` does not reproduce that result.
+ */
+export function getExactOperand(entry: { expression: string; result: string }): string {
+  const evaluation = computeExactValue(entry.expression);
+  if (!evaluation.ok || roundRational(evaluation.value) !== entry.result) return entry.result;
+
+  const { numerator, denominator } = evaluation.value;
+  if (denominator.times(entry.result).eq(numerator)) return entry.result;
+  return formatReducedFraction(evaluation.value) ?? entry.result;
+}
+
+/**
+ * Returns null if the fraction exceeds MAX_FRACTION_LENGTH. The convergents of a continued fraction
+ * are in lowest terms, only grow, and end at the value itself. Unlike a greatest common divisor,
+ * they allow an early exit on a value with thousands of digits.
+ */
+function formatReducedFraction(value: Rational): string | null {
+  let dividend = value.numerator.abs();
+  let divisor = value.denominator;
+  let previous = { numerator: ZERO, denominator: ONE };
+  let current = { numerator: ONE, denominator: ZERO };
+  let fraction = '';
+
+  while (!divisor.isZero()) {
+    const quotient = dividend.divToInt(divisor);
+    const next = {
+      numerator: quotient.times(current.numerator).plus(previous.numerator),
+      denominator: quotient.times(current.denominator).plus(previous.denominator),
+    };
+    fraction = `[${next.numerator.toFixed()}/${next.denominator.toFixed()}]`;
+    if (fraction.length > MAX_FRACTION_LENGTH) return null;
+
+    [previous, current] = [current, next];
+    [dividend, divisor] = [divisor, dividend.minus(quotient.times(divisor))];
+  }
+  return value.numerator.isNeg() ? `-${fraction}` : fraction;
+}
