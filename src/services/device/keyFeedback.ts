@@ -22,6 +22,7 @@ export function createDeviceKeyFeedbackService(): KeyFeedbackService {
   async function loadSound(): Promise<void> {
     isSoundRequested = true;
     // Without mixWithOthers, a click takes audio focus from music and navigation.
+    // On Android this call also turns the speakerphone on, so app.json blocks MODIFY_AUDIO_SETTINGS.
     await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
     if (isSoundRequested && players.length === 0) {
       players = Array.from({ length: PLAYER_COUNT }, createClickPlayer);
