@@ -1,7 +1,7 @@
 import type { CalculationError } from '@/domain/calculator';
 
 import { computeExactValue } from './parser';
-import { isOverflow, roundRational } from './rounding';
+import { roundRational } from './rounding';
 
 type Evaluation = { ok: true; result: string } | { ok: false; error: CalculationError };
 
@@ -12,6 +12,6 @@ type Evaluation = { ok: true; result: string } | { ok: false; error: Calculation
 export function evaluateExpression(expression: string): Evaluation {
   const evaluation = computeExactValue(expression);
   if (!evaluation.ok) return evaluation;
-  if (isOverflow(evaluation.value)) return { ok: false, error: 'overflow' };
-  return { ok: true, result: roundRational(evaluation.value) };
+  const result = roundRational(evaluation.value);
+  return result === null ? { ok: false, error: 'overflow' } : { ok: true, result };
 }

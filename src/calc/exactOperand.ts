@@ -1,5 +1,5 @@
 import { computeExactValue } from './parser';
-import { ONE, type Rational, ZERO } from './rational';
+import { isEqualToDecimal, ONE, type Rational, shiftDecimal, ZERO } from './rational';
 import { roundRational } from './rounding';
 
 /** Includes the brackets. A longer fraction would leave too little of the expression to type in. */
@@ -13,9 +13,7 @@ const MAX_FRACTION_LENGTH = 60;
 export function getExactOperand(entry: { expression: string; result: string }): string {
   const evaluation = computeExactValue(entry.expression);
   if (!evaluation.ok || roundRational(evaluation.value) !== entry.result) return entry.result;
-
-  const { numerator, denominator } = evaluation.value;
-  if (denominator.times(entry.result).eq(numerator)) return entry.result;
+  if (isEqualToDecimal(evaluation.value, entry.result)) return entry.result;
   return formatReducedFraction(evaluation.value) ?? entry.result;
 }
 
@@ -25,8 +23,8 @@ export function getExactOperand(entry: { expression: string; result: string }): 
  * they allow an early exit on a value with thousands of digits.
  */
 function formatReducedFraction(value: Rational): string | null {
-  let dividend = value.numerator.abs();
-  let divisor = value.denominator;
+  let dividend = shiftDecimal(value.numerator, value.exponent).abs();
+  let divisor = value.denominator.abs();
   let previous = { numerator: ZERO, denominator: ONE };
   let current = { numerator: ONE, denominator: ZERO };
   let fraction = '';
@@ -43,5 +41,6 @@ function formatReducedFraction(value: Rational): string | null {
     [previous, current] = [current, next];
     [dividend, divisor] = [divisor, dividend.minus(quotient.times(divisor))];
   }
-  return value.numerator.isNeg() ? `-${fraction}` : fraction;
+  const isNegative = value.numerator.isNeg() !== value.denominator.isNeg();
+  return isNegative ? `-${fraction}` : fraction;
 }

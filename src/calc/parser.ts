@@ -1,28 +1,26 @@
 import { type CalculationError, MAX_EXPRESSION_LENGTH } from '@/domain/calculator';
 
 import {
-  addRationals,
+  addOrSubtractRationals,
   createRational,
-  ExactDecimal,
-  invertRational,
+  divideByHundred,
+  divideRationals,
   multiplyRationals,
   negateRational,
-  ONE,
   type Rational,
 } from './rational';
 import { MAX_EXPONENT } from './rounding';
-import { type Token, tokenize } from './tokenizer';
+import { classifyLiteral, splitTokens } from './tokenizer';
 
 type ExactEvaluation = { ok: true; value: Rational } | { ok: false; error: CalculationError };
 
 interface Parser {
-  tokens: Token[];
+  tokens: string[];
   index: number;
   error: CalculationError | null;
 }
 
-const RATIONAL_ONE = createRational(ONE);
-const ONE_PERCENT = createRational(new ExactDecimal('0.01'));
+const RATIONAL_ONE = createRational('1');
 
 /**
  * Computes the exact value of `expression` by recursive descent:
@@ -38,90 +36,86 @@ export function computeExactValue(expression: string): ExactEvaluation {
   // The length limit also bounds the recursion depth and the digit count of every value.
   if (expression.length > MAX_EXPRESSION_LENGTH) return { ok: false, error: 'syntax' };
 
-  const parser: Parser = { tokens: tokenize(expression), index: 0, error: null };
+  const parser: Parser = { tokens: splitTokens(expression), index: 0, error: null };
   const value = parseExpression(parser);
   if (parser.index < parser.tokens.length) recordError(parser, 'syntax');
   return parser.error === null ? { ok: true, value } : { ok: false, error: parser.error };
 }
 
 function parseExpression(parser: Parser): Rational {
-  let total = parseTerm(parser).value;
-  for (let operator = peekText(parser); operator === '+' || operator === '-';) {
+  let total = parseTermTail(parser, parseFactor(parser));
+  for (;;) {
+    const operator = parser.tokens[parser.index];
+    if (operator !== '+' && operator !== '-') return total;
     parser.index += 1;
-    const { value, isPercentage } = parseTerm(parser);
-    const change = operator === '+' ? value : negateRational(value);
-    // total * (1 + change) uses `total` once; total + total * change squares its denominator.
-    total = isPercentage
-      ? multiplyRationals(total, addRationals(RATIONAL_ONE, change))
-      : addRationals(total, change);
-    operator = peekText(parser);
+
+    const factor = parseFactor(parser);
+    // total * (1 + rate) uses `total` once; total + total * rate squares its denominator.
+    total = isAtEndOfPercentTerm(parser)
+      ? multiplyRationals(total, addOrSubtractRationals(RATIONAL_ONE, operator, factor))
+      : addOrSubtractRationals(total, operator, parseTermTail(parser, factor));
   }
-  return total;
 }
 
-/** `isPercentage` is true when the whole term is one factor that ends in "%". */
-function parseTerm(parser: Parser): { value: Rational; isPercentage: boolean } {
-  let value = parseFactor(parser);
-  let isPercentage = parser.tokens[parser.index - 1]?.kind === 'percent';
-  for (let operator = peekText(parser); operator === '*' || operator === '/';) {
+/** True if the factor just parsed ends in "%" and no "*" or "/" continues its term. */
+function isAtEndOfPercentTerm({ tokens, index }: Parser): boolean {
+  return tokens[index - 1] === '%' && tokens[index] !== '*' && tokens[index] !== '/';
+}
+
+/** Parses the rest of a term whose first factor is already parsed. */
+function parseTermTail(parser: Parser, firstFactor: Rational): Rational {
+  let product = firstFactor;
+  for (;;) {
+    const operator = parser.tokens[parser.index];
+    if (operator !== '*' && operator !== '/') return product;
     parser.index += 1;
+
     const factor = parseFactor(parser);
-    value =
-      operator === '*' ? multiplyRationals(value, factor) : divideOrFail(parser, value, factor);
-    isPercentage = false;
-    operator = peekText(parser);
+    product =
+      operator === '*' ? multiplyRationals(product, factor) : divideOrFail(parser, product, factor);
   }
-  return { value, isPercentage };
 }
 
 function parseFactor(parser: Parser): Rational {
   const isNegated = acceptToken(parser, '-');
   let value = parsePrimary(parser);
-  while (acceptToken(parser, '%')) value = multiplyRationals(value, ONE_PERCENT);
+  while (acceptToken(parser, '%')) value = divideByHundred(value);
   return isNegated ? negateRational(value) : value;
 }
 
 function parsePrimary(parser: Parser): Rational {
-  const token = parser.tokens[parser.index];
+  const token = parser.tokens[parser.index] ?? '';
   parser.index += 1;
-  switch (token?.kind) {
+  if (token === '(') {
+    const value = parseExpression(parser);
+    return acceptToken(parser, ')') ? value : recordError(parser, 'syntax');
+  }
+
+  switch (classifyLiteral(token)) {
     case 'number':
-      return token.text === '.' ? recordError(parser, 'syntax') : parseNumber(token.text);
+      return createRational(token);
     case 'scientific': {
-      const exponent = Number(token.text.split('e')[1]);
+      const [mantissa = '', exponentText] = token.split('e');
+      const exponent = Number(exponentText);
       return Math.abs(exponent) > MAX_EXPONENT
         ? recordError(parser, 'syntax')
-        : parseNumber(token.text);
+        : createRational(mantissa, exponent);
     }
     case 'fraction': {
-      const [numerator = '', denominator = ''] = token.text.slice(1, -1).split('/');
-      return divideOrFail(parser, parseNumber(numerator), parseNumber(denominator));
-    }
-    case 'open': {
-      const value = parseExpression(parser);
-      return acceptToken(parser, ')') ? value : recordError(parser, 'syntax');
+      const [numerator = '', denominator = ''] = token.slice(1, -1).split('/');
+      return divideOrFail(parser, createRational(numerator), createRational(denominator));
     }
     default:
       return recordError(parser, 'syntax');
   }
 }
 
-function parseNumber(text: string): Rational {
-  return createRational(new ExactDecimal(text));
-}
-
 function divideOrFail(parser: Parser, dividend: Rational, divisor: Rational): Rational {
-  return divisor.numerator.isZero()
-    ? recordError(parser, 'divByZero')
-    : multiplyRationals(dividend, invertRational(divisor));
+  return divideRationals(dividend, divisor) ?? recordError(parser, 'divByZero');
 }
 
-function peekText(parser: Parser): string | undefined {
-  return parser.tokens[parser.index]?.text;
-}
-
-function acceptToken(parser: Parser, text: string): boolean {
-  const isMatch = peekText(parser) === text;
+function acceptToken(parser: Parser, token: string): boolean {
+  const isMatch = parser.tokens[parser.index] === token;
   if (isMatch) parser.index += 1;
   return isMatch;
 }

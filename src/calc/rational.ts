@@ -1,53 +1,111 @@
 import { Decimal } from 'decimal.js';
 
+/** The exact value numerator / denominator * 10^exponent. All three are signed integers. */
+export interface Rational {
+  numerator: Decimal;
+  denominator: Decimal;
+  exponent: number;
+}
+
 /**
  * At the library's maximum precision, sums and products are never rounded. Do not call `div` on
  * these values: a repeating quotient would run to 1e9 digits.
  */
-export const ExactDecimal = Decimal.clone({ precision: 1e9 });
+const ExactDecimal = Decimal.clone({ precision: 1e9 });
+
+/** 26 digits hold the longest result, 15 integer digits and 10 decimals, and one digit to round by. */
+const TruncatedDecimal = Decimal.clone({ precision: 26, rounding: Decimal.ROUND_DOWN });
+
+/** Up to this length, decimal.js takes an integer from a number without parsing any text. */
+const MAX_SMALL_INTEGER_DIGITS = 7;
 
 export const ZERO = new ExactDecimal(0);
 export const ONE = new ExactDecimal(1);
 
-/** An exact value. The denominator is positive; the parts need not be integers or coprime. */
-export interface Rational {
-  numerator: Decimal;
-  denominator: Decimal;
-}
+const powersOfTen = new Map<number, Decimal>();
 
-export function createRational(numerator: Decimal): Rational {
-  return { numerator, denominator: ONE };
-}
-
-export function negateRational({ numerator, denominator }: Rational): Rational {
-  return { numerator: numerator.neg(), denominator };
-}
-
-export function addRationals(left: Rational, right: Rational): Rational {
+/** `text` is digits with an optional ".". Returns its value times 10^exponent. */
+export function createRational(text: string, exponent = 0): Rational {
+  const markIndex = text.indexOf('.');
+  const digits = markIndex === -1 ? text : text.slice(0, markIndex) + text.slice(markIndex + 1);
+  const decimalPlaces = markIndex === -1 ? 0 : digits.length - markIndex;
+  const integer = digits.length <= MAX_SMALL_INTEGER_DIGITS ? Number(digits) : digits;
   return {
-    numerator: multiplyDecimals(left.numerator, right.denominator).plus(
-      multiplyDecimals(right.numerator, left.denominator),
-    ),
-    denominator: multiplyDecimals(left.denominator, right.denominator),
+    numerator: new ExactDecimal(integer),
+    denominator: ONE,
+    exponent: exponent - decimalPlaces,
+  };
+}
+
+export function negateRational({ numerator, denominator, exponent }: Rational): Rational {
+  return { numerator: numerator.neg(), denominator, exponent };
+}
+
+export function divideByHundred({ numerator, denominator, exponent }: Rational): Rational {
+  return { numerator, denominator, exponent: exponent - 2 };
+}
+
+export function addOrSubtractRationals(
+  left: Rational,
+  operator: '+' | '-',
+  right: Rational,
+): Rational {
+  const exponent = left.exponent < right.exponent ? left.exponent : right.exponent;
+  const leftTerm = expandNumerator(left, right.denominator, exponent);
+  const rightTerm = expandNumerator(right, left.denominator, exponent);
+  return {
+    numerator: operator === '+' ? leftTerm.plus(rightTerm) : leftTerm.minus(rightTerm),
+    denominator: multiplyIntegers(left.denominator, right.denominator),
+    exponent,
   };
 }
 
 export function multiplyRationals(left: Rational, right: Rational): Rational {
   return {
-    numerator: multiplyDecimals(left.numerator, right.numerator),
-    denominator: multiplyDecimals(left.denominator, right.denominator),
+    numerator: left.numerator.times(right.numerator),
+    denominator: multiplyIntegers(left.denominator, right.denominator),
+    exponent: left.exponent + right.exponent,
   };
 }
 
-/** `value` must not be zero. */
-export function invertRational({ numerator, denominator }: Rational): Rational {
-  return numerator.isNeg()
-    ? { numerator: denominator.neg(), denominator: numerator.neg() }
-    : { numerator: denominator, denominator: numerator };
+/** Returns null if `divisor` is zero. */
+export function divideRationals(dividend: Rational, divisor: Rational): Rational | null {
+  if (divisor.numerator.isZero()) return null;
+  return {
+    numerator: multiplyIntegers(dividend.numerator, divisor.denominator),
+    denominator: multiplyIntegers(dividend.denominator, divisor.numerator),
+    exponent: dividend.exponent - divisor.exponent,
+  };
+}
+
+/** Returns `value` truncated toward zero, with at least 26 significant digits kept. */
+export function truncateRational({ numerator, denominator, exponent }: Rational): Decimal {
+  const quotient = denominator === ONE ? numerator : TruncatedDecimal.div(numerator, denominator);
+  return shiftDecimal(quotient, exponent);
+}
+
+export function isEqualToDecimal(value: Rational, decimal: Decimal | string): boolean {
+  return value.denominator.times(decimal).eq(shiftDecimal(value.numerator, value.exponent));
+}
+
+/** Returns `decimal` times 10^exponent. */
+export function shiftDecimal(decimal: Decimal, exponent: number): Decimal {
+  if (exponent === 0) return decimal;
+  let power = powersOfTen.get(exponent);
+  if (!power) {
+    power = new ExactDecimal(`1e${exponent}`);
+    powersOfTen.set(exponent, power);
+  }
+  return decimal.times(power);
+}
+
+/** Returns the numerator of `value` once its denominator is multiplied by `factor`, at `exponent`. */
+function expandNumerator(value: Rational, factor: Decimal, exponent: number): Decimal {
+  return multiplyIntegers(shiftDecimal(value.numerator, value.exponent - exponent), factor);
 }
 
 /** Most denominators are the `ONE` instance, so comparing identity skips most multiplications. */
-function multiplyDecimals(left: Decimal, right: Decimal): Decimal {
-  if (left === ONE) return right;
-  return right === ONE ? left : left.times(right);
+function multiplyIntegers(left: Decimal, right: Decimal): Decimal {
+  if (right === ONE) return left;
+  return left === ONE ? right : left.times(right);
 }

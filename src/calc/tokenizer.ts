@@ -20,14 +20,19 @@ export interface Token {
 /** Matches a number with an optional exponent, a fraction, or any one other character. */
 const TOKEN_PATTERN = /(?:\d+\.?\d*|\.\d+)(?:e-?\d+)?|\[\d+\/\d+\]|[\s\S]/g;
 
+/** Splits any text into token texts that cover all of it. */
+export function splitTokens(expression: string): string[] {
+  return expression.match(TOKEN_PATTERN) ?? [];
+}
+
 /**
- * Splits any text into tokens that cover all of it. It rejects nothing, because the editor and the
- * display also tokenize incomplete expressions: a lone "." is a number here.
+ * Adds the kind and indices of each token, for the editor and the display. It rejects nothing,
+ * because both handle incomplete expressions: a lone "." is a number here.
  */
 export function tokenize(expression: string): Token[] {
   const tokens: Token[] = [];
   let previousToken: Token | undefined;
-  for (const text of expression.match(TOKEN_PATTERN) ?? []) {
+  for (const text of splitTokens(expression)) {
     const kind = classifyToken(text, previousToken);
     const startIndex = previousToken?.endIndex ?? 0;
     previousToken = { kind, text, startIndex, endIndex: startIndex + text.length };
@@ -50,8 +55,17 @@ function classifyToken(text: string, previousToken: Token | undefined): TokenKin
       return 'open';
     case ')':
       return 'close';
+    case '.':
+      return 'number';
+    default:
+      return classifyLiteral(text) ?? 'unknown';
   }
-  if (text.length === 1) return '0123456789.'.includes(text) ? 'number' : 'unknown';
+}
+
+/** `text` is one item of `splitTokens`. Returns null if it is no complete literal. */
+export function classifyLiteral(text: string): 'number' | 'scientific' | 'fraction' | null {
+  // Only a literal is longer than one character.
+  if (text.length <= 1) return text >= '0' && text <= '9' ? 'number' : null;
   if (text[0] === '[') return 'fraction';
   return text.includes('e') ? 'scientific' : 'number';
 }
