@@ -29,9 +29,10 @@ const ACCOUNTING_AMOUNT_PATTERN = /^\([\d.,' ]*\d *\)$/;
 export function parsePastedText(text: string, numberFormat: NumberFormat): PasteResult {
   if (text.length > MAX_RAW_LENGTH) return createRefusal('tooLong');
 
-  const cleanText = removeDecorations(normalizeCharacters(text));
-  if (text.trim() === '') return createRefusal('empty');
-  if (cleanText === '') return createRefusal('unsupportedText', text);
+  const normalizedText = normalizeCharacters(text);
+  if (normalizedText === '') return createRefusal('empty');
+  const cleanText = removeDecorations(normalizedText);
+  if (cleanText === '') return createRefusal('unsupportedText', normalizedText);
 
   const textRefusal = validateText(cleanText);
   if (textRefusal) return textRefusal;
