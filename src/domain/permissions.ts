@@ -33,6 +33,10 @@ export function isAfterCallCardEnabled(settings: Settings, permissions: Permissi
   );
 }
 
-export function isHomeAccessNeeded({ phone, home }: PermissionState): boolean {
-  return phone === 'granted' && home !== undefined && home !== 'granted';
+export function isHomeAccessRestricted({ home }: PermissionState): boolean {
+  return home !== undefined && home !== 'granted';
+}
+
+export function isHomeAccessNeeded(permissions: PermissionState): boolean {
+  return permissions.phone === 'granted' && isHomeAccessRestricted(permissions);
 }
