@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 import type { DeviceLocale } from '@/domain/language';
 import type { PermissionKind, PermissionStatus } from '@/domain/permissions';
 import type { AdConsent } from '@/domain/settings';
@@ -68,6 +70,12 @@ export interface ClipboardService {
   writeText(text: string): Promise<void>;
 }
 
+export interface ScreenReaderService {
+  isEnabled(): Promise<boolean>;
+  announceText(text: string): void;
+  moveFocus(element: HostInstance): void;
+}
+
 /** Everything outside the app's own code. An entry point supplies the implementations. */
 export interface Services {
   ads: AdService;
@@ -77,6 +85,7 @@ export interface Services {
   ringer: RingerService;
   afterCall: AfterCallService;
   clipboard: ClipboardService;
+  screenReader: ScreenReaderService;
   getDeviceLocale: () => DeviceLocale;
   createUuid: () => string;
 }
