@@ -1,0 +1,5 @@
+export * from './glyphWidths';
+export * from './metrics';
+export * from './palette';
+export * from './paletteContext';
+export * from './typography';
