@@ -1,0 +1,1 @@
+export { CalculatorView as default } from '@/components/calculator/CalculatorView';

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends PressableProps {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control except the keys: a button that dims when pressed or disabled. */
+export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

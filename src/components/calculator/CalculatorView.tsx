@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAdStore } from '@/state/hooks';
+import { SCREEN_MARGIN } from '@/theme';
+
+import { Screen } from '../Screen';
+import { FloatingStorageNotice } from '../StorageNotices';
+import { AdBanner } from './AdBanner';
+import { CalculatorHeader, NavigationButtons } from './CalculatorHeader';
+import { Display } from './Display';
+import { COMPACT_GAP, computeGeometry } from './geometry';
+import { HelperStrip } from './HelperStrip';
+import { Keypad } from './Keypad';
+import { PasteSheet } from './PasteSheet';
+
+export function CalculatorView(): ReactNode {
+  const window = useWindowDimensions();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const hasBanner = useAdStore((state) => state.banner !== null);
+  const [isPasteOpen, setIsPasteOpen] = useState(false);
+
+  const area = { width: window.width - left - right, height: window.height - top - bottom };
+  const { layout, paneWidth, display, keypad, hasRoomForBanner } = computeGeometry(area, hasBanner);
+  const isCompact = layout === 'compact';
+
+  return (
+    <Screen sheet={isPasteOpen && <PasteSheet onClose={() => setIsPasteOpen(false)} />}>
+      <View
+        style={[
+          styles.body,
+          styles[layout],
+          { paddingLeft: left, paddingRight: right, paddingBottom: bottom },
+        ]}
+      >
+        <View style={{ width: paneWidth }}>
+          {!isCompact && <CalculatorHeader />}
+          <View style={styles.displayRow}>
+            {isCompact && <NavigationButtons />}
+            <Display size={display} onRequestPaste={() => setIsPasteOpen(true)} />
+          </View>
+          <HelperStrip width={paneWidth} isCompact={isCompact} />
+        </View>
+        <Keypad {...keypad} />
+      </View>
+      {hasRoomForBanner && <AdBanner />}
+      <FloatingStorageNotice />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, alignItems: 'center' },
+  stacked: { justifyContent: 'flex-start' },
+  compact: { justifyContent: 'center' },
+  split: { flexDirection: 'row', justifyContent: 'center', gap: SCREEN_MARGIN },
+  displayRow: { flexDirection: 'row', alignItems: 'center', gap: COMPACT_GAP },
+});

@@ -1,0 +1,113 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+
+import { segmentExpression } from '@/format';
+import { useCalculatorStore } from '@/state/hooks';
+import { fitFontSize, ONEST_LINE_HEIGHT, usePalette } from '@/theme';
+
+import { useLocale } from '../hooks/useLocale';
+import { NumberText } from '../NumberText';
+import type { DisplayMetrics } from './displayMetrics';
+import { estimateExpressionWidth, findCaretIndex } from './expressionLayout';
+import { ExpressionText } from './ExpressionText';
+import { useCaretScroll } from './useCaretScroll';
+import { useExpressionAccessibility } from './useExpressionAccessibility';
+
+/** A longer expression scrolls instead of shrinking further. */
+const MIN_FONT_SIZE = 24;
+const CARET_WIDTH = 2;
+
+interface ExpressionEditorProps {
+  metrics: DisplayMetrics;
+  onRequestPaste: () => void;
+}
+
+/** Built from `Text`, because a large `TextInput` clips and jumps on Android. */
+export function ExpressionEditor({ metrics, onRequestPaste }: ExpressionEditorProps): ReactNode {
+  const { isShort, textWidth: viewportWidth, expressionSize } = metrics;
+  const palette = usePalette();
+  const { numberFormat } = useLocale();
+  const expression = useCalculatorStore((state) => state.expression);
+  const caretIndex = useCalculatorStore((state) => state.caretIndex);
+  const moveCaret = useCalculatorStore((state) => state.moveCaret);
+  const modeColor = useCalculatorStore((state) => palette.modes[state.mode].strong);
+  const [lineWidth, setLineWidth] = useState(viewportWidth);
+  const touchOffsetRef = useRef<number | null>(null);
+
+  const segments = segmentExpression(expression, numberFormat);
+  const segmentsBeforeCaret = segments.filter(({ endIndex }) => endIndex <= caretIndex);
+  const widthInEm = estimateExpressionWidth(segments);
+  const caretPosition =
+    widthInEm === 0 ? 0 : estimateExpressionWidth(segmentsBeforeCaret) / widthInEm;
+  const size = Math.max(
+    Math.min(MIN_FONT_SIZE, expressionSize),
+    fitFontSize(widthInEm, viewportWidth, expressionSize),
+  );
+  const textProps = { size, weight: 500, color: palette.text, operatorColor: modeColor } as const;
+  const scrollProps = useCaretScroll(caretPosition * lineWidth, lineWidth, viewportWidth);
+  const accessibilityProps = useExpressionAccessibility(segments, onRequestPaste);
+
+  /** A screen reader's click has no touch position, and leaves the caret where it is. */
+  function moveCaretToTouch(): void {
+    if (touchOffsetRef.current === null) return;
+    const lineOffset = Math.max(0, viewportWidth - lineWidth);
+    moveCaret(findCaretIndex(segments, (touchOffsetRef.current - lineOffset) / lineWidth));
+    touchOffsetRef.current = null;
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={{ flexGrow: isShort ? 0 : 1 }}
+      contentContainerStyle={styles.content}
+      {...scrollProps}
+    >
+      <Pressable
+        testID="expression"
+        android_disableSound
+        onPressIn={({ nativeEvent }) => {
+          touchOffsetRef.current = nativeEvent.locationX;
+        }}
+        onPress={moveCaretToTouch}
+        onLongPress={onRequestPaste}
+        style={styles.touchArea}
+        {...accessibilityProps}
+      >
+        <View
+          testID="expression-line"
+          onLayout={({ nativeEvent }) => setLineWidth(nativeEvent.layout.width)}
+          style={[styles.line, { height: Math.ceil(expressionSize * ONEST_LINE_HEIGHT) }]}
+        >
+          {expression === '' && (
+            <NumberText
+              size={size}
+              weight={500}
+              color={palette.secondaryText}
+              allowFontScaling={false}
+            >
+              0
+            </NumberText>
+          )}
+          <ExpressionText segments={segmentsBeforeCaret} {...textProps} />
+          <View style={[styles.caret, { height: size * 0.92, backgroundColor: modeColor }]} />
+          <ExpressionText segments={segments.slice(segmentsBeforeCaret.length)} {...textProps} />
+        </View>
+      </Pressable>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  // With `box-only`, `locationX` is relative to this view and not to the text under the finger.
+  touchArea: {
+    flexGrow: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-only',
+  },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  caret: { width: CARET_WIDTH, borderRadius: CARET_WIDTH / 2 },
+});
