@@ -47,6 +47,7 @@ describe.each([
 
   it.each([
     ['45,-', '45'],
+    ['₹500/-', '500'],
     ['1.759,– €', '1759'],
     ['1,75⁹ €', '1.759'],
     ['$3.49⁹', '3.499'],
@@ -71,6 +72,7 @@ describe.each([
     ['× 2', '*2'],
     ['5/0', '5/0'],
     ['1.5E+3', '1.5e3'],
+    ['4.5E-02', '4.5e-2'],
   ])('reads the expression %j', (text, expression) => {
     expect(parsePastedText(text, numberFormat)).toEqual({ kind: 'expression', expression });
   });
@@ -85,16 +87,24 @@ describe.each([
     expect(parsePastedText(text, numberFormat)).toEqual({ kind: 'expression', expression });
   });
 
-  it.each(['1.2.3', '12 34', '1,23,4', '1, 2', '1,234 567.5', '45,-3', '1e5 3', '10⁹', '(45.00)'])(
-    'refuses %j as an invalid number',
-    (text) => {
-      expect(parsePastedText(text, numberFormat)).toEqual({
-        kind: 'refused',
-        reason: 'invalidNumber',
-        excerpt: text,
-      });
-    },
-  );
+  it.each([
+    '1.2.3',
+    '12 34',
+    '1,23,4',
+    '1, 2',
+    '1,234 567.5',
+    '45,-3',
+    '1e5 3',
+    '10⁹',
+    '(45.00)',
+    '-.50',
+  ])('refuses %j as an invalid number', (text) => {
+    expect(parsePastedText(text, numberFormat)).toEqual({
+      kind: 'refused',
+      reason: 'invalidNumber',
+      excerpt: text,
+    });
+  });
 
   it.each(['12\n345', '12\t345', '12\n-5', '1€500', '$12 $345', '12  345'])(
     'does not combine the two numbers in %j',

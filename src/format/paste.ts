@@ -22,8 +22,8 @@ const MAX_EXCERPT_LENGTH = 16;
 const CELL_SEPARATOR_PATTERN = /[\t\n\v\f\r\u2028\u2029]/;
 /** Latin x and Cyrillic ha, which Russian keyboards offer in its place. */
 const TIMES_LETTER_PATTERN = /[xX\u0445\u0425]/g;
-/** An accountant's (45.00) is negative, while the engine would read it as positive. */
-const ACCOUNTING_AMOUNT_PATTERN = /^\([\d.,' ]*\d *\)$/;
+/** (45.00) is negative in accounts, and -.50 is positive on a Swiss price tag. */
+const AMBIGUOUS_SIGN_PATTERN = /^\([\d.,' ]*\d *\)$|^-[.,]\d\d$/;
 
 /** Cleans clipboard text into a canonical expression. It refuses or asks, and never guesses. */
 export function parsePastedText(text: string, numberFormat: NumberFormat): PasteResult {
@@ -57,7 +57,7 @@ function validateText(text: string): PasteResult | null {
   if (unsupportedWord !== undefined) return createRefusal('unsupportedText', unsupportedWord);
 
   if (CELL_SEPARATOR_PATTERN.test(text)) return createRefusal('invalidExpression', text);
-  if (ACCOUNTING_AMOUNT_PATTERN.test(text)) return createRefusal('invalidNumber', text);
+  if (AMBIGUOUS_SIGN_PATTERN.test(text)) return createRefusal('invalidNumber', text);
 
   const invalidNumber = findCandidates(text).find(
     (candidate) => readNumber(candidate, '.') === null && readNumber(candidate, ',') === null,

@@ -49,12 +49,12 @@ export function normalizeCharacters(text: string): string {
   return normalized.trim();
 }
 
-/** Drops currency signs, an "=" at either end, and sentence punctuation after the last digit. */
+/** Drops currency signs, an "=" at either end, and a final ".", "," or "/-" (as in ₹500/-). */
 export function removeDecorations(text: string): string {
   // Two spaces are never a group separator, so 1€500 cannot be read as one number.
   return text
     .replace(CURRENCY_PATTERN, '  ')
     .replace(/^\s*=|=\s*$/g, '')
-    .replace(/(\d)\s*[.,]$/, '$1')
+    .replace(/(\d)\s*(?:[.,]|\/-)$/, '$1')
     .trim();
 }

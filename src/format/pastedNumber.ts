@@ -7,17 +7,18 @@ const NUMBER_PART = /(?:\d[eE][-+]?\d|[.,]-+|[\d.,'\u066B⁹])+/.source;
 export const NUMBER_CANDIDATE_PATTERN = new RegExp(`${NUMBER_PART}(?: +${NUMBER_PART})*`, 'g');
 
 const ARABIC_DECIMAL_SEPARATOR = '\u066B';
+const SCIENTIFIC_PATTERN = /^(\d+|\d*[.,\u066B]\d+)e\+?(-?)0*(\d+)$/i;
 const UNGROUPED_PATTERN = /^\d*$/;
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}([., '])\d{3}(?:\1\d{3})*$/;
 const INDIAN_PATTERN = /^[1-9]\d?(?:,\d\d)+,\d{3}$/;
 
 /** Returns the canonical form of `candidate`, or null if it is no number with that `decimalMark`. */
 export function readNumber(candidate: string, decimalMark: string): string | null {
-  const [, mantissa, exponent] = /^(\d*[.,\u066B]?\d+)e\+?(-?\d+)$/i.exec(candidate) ?? [];
+  const [, mantissa, exponentSign, exponent] = SCIENTIFIC_PATTERN.exec(candidate) ?? [];
   if (mantissa === undefined) return readDecimal(candidate, decimalMark);
 
   // A mantissa is never grouped, so its one mark is decimal whatever `decimalMark` is.
-  return `${mantissa.replace(/\D/, '.')}e${exponent}`;
+  return `${mantissa.replace(/\D/, '.')}e${exponentSign}${exponent}`;
 }
 
 function readDecimal(candidate: string, decimalMark: string): string | null {
