@@ -13,7 +13,7 @@ import type { SplitExpression } from './splitExpression';
 import { insertText, replaceLeadingOperand, startsWithBinaryOperator } from './textEdits';
 
 /**
- * "evaluated" and "failed" are the outcomes of "=": the first sets `lastResult`, the second `error`.
+ * Only "=" gives "evaluated", which sets `lastResult`, and "failed", which sets `error`.
  * "ignored" and "tooLong" change nothing except that they clear `error`.
  */
 export type EditOutcome = 'edited' | 'ignored' | 'tooLong' | 'evaluated' | 'failed';

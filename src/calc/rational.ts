@@ -13,7 +13,7 @@ export interface Rational {
  */
 const ExactDecimal = Decimal.clone({ precision: 1e9 });
 
-/** 26 digits hold the longest result, 15 integer digits and 10 decimals, and one digit to round by. */
+/** The longest result has 15 integer digits and 10 decimals; digit 26 decides its rounding. */
 const TruncatedDecimal = Decimal.clone({ precision: 26, rounding: Decimal.ROUND_DOWN });
 
 /** Up to this length, decimal.js takes an integer from a number without parsing any text. */
@@ -99,7 +99,7 @@ export function shiftDecimal(decimal: Decimal, exponent: number): Decimal {
   return decimal.times(power);
 }
 
-/** Returns the numerator of `value` once its denominator is multiplied by `factor`, at `exponent`. */
+/** Returns the numerator of `value` at `exponent`, with its denominator multiplied by `factor`. */
 function expandNumerator(value: Rational, factor: Decimal, exponent: number): Decimal {
   return multiplyIntegers(shiftDecimal(value.numerator, value.exponent - exponent), factor);
 }
