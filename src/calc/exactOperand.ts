@@ -1,5 +1,6 @@
+import { toDecimal } from './integer';
 import { computeExactValue } from './parser';
-import { isEqualToDecimal, ONE, type Rational, shiftDecimal, ZERO } from './rational';
+import { getScaledNumerator, isEqualToDecimal, type Rational } from './rational';
 import { roundRational } from './rounding';
 
 /** Includes the brackets. A longer fraction would leave too little of the expression to type in. */
@@ -23,10 +24,10 @@ export function getExactOperand(entry: { expression: string; result: string }): 
  * they allow an early exit on a value with thousands of digits.
  */
 function formatReducedFraction(value: Rational): string | null {
-  let dividend = shiftDecimal(value.numerator, value.exponent).abs();
-  let divisor = value.denominator.abs();
-  let previous = { numerator: ZERO, denominator: ONE };
-  let current = { numerator: ONE, denominator: ZERO };
+  let dividend = getScaledNumerator(value).abs();
+  let divisor = toDecimal(value.denominator).abs();
+  let previous = { numerator: toDecimal(0), denominator: toDecimal(1) };
+  let current = { numerator: toDecimal(1), denominator: toDecimal(0) };
   let fraction = '';
 
   while (!divisor.isZero()) {
@@ -41,6 +42,6 @@ function formatReducedFraction(value: Rational): string | null {
     [previous, current] = [current, next];
     [dividend, divisor] = [divisor, dividend.minus(quotient.times(divisor))];
   }
-  const isNegative = value.numerator.isNeg() !== value.denominator.isNeg();
+  const isNegative = toDecimal(value.numerator).isNeg() !== toDecimal(value.denominator).isNeg();
   return isNegative ? `-${fraction}` : fraction;
 }

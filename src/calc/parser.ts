@@ -1,13 +1,14 @@
 import { type CalculationError, MAX_EXPRESSION_LENGTH } from '@/domain/calculator';
 
 import {
-  addOrSubtractRationals,
+  addRationals,
   createRational,
   divideByHundred,
   divideRationals,
   multiplyRationals,
   negateRational,
   type Rational,
+  sumRationals,
 } from './rational';
 import { MAX_EXPONENT } from './rounding';
 import { classifyLiteral, splitTokens } from './tokenizer';
@@ -43,17 +44,19 @@ export function computeExactValue(expression: string): ExactEvaluation {
 }
 
 function parseExpression(parser: Parser): Rational {
-  let total = parseTermTail(parser, parseFactor(parser));
+  let terms = [parseTermTail(parser, parseFactor(parser))];
   for (;;) {
     const operator = parser.tokens[parser.index];
-    if (operator !== '+' && operator !== '-') return total;
+    if (operator !== '+' && operator !== '-') return sumRationals(terms);
     parser.index += 1;
 
-    const factor = parseFactor(parser);
-    // total * (1 + rate) uses `total` once; total + total * rate squares its denominator.
-    total = isAtEndOfPercentTerm(parser)
-      ? multiplyRationals(total, addOrSubtractRationals(RATIONAL_ONE, operator, factor))
-      : addOrSubtractRationals(total, operator, parseTermTail(parser, factor));
+    const factor = operator === '+' ? parseFactor(parser) : negateRational(parseFactor(parser));
+    if (isAtEndOfPercentTerm(parser)) {
+      // total * (1 + rate) uses the total once; total + total * rate squares its denominator.
+      terms = [multiplyRationals(sumRationals(terms), addRationals(RATIONAL_ONE, factor))];
+    } else {
+      terms.push(parseTermTail(parser, factor));
+    }
   }
 }
 

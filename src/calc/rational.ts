@@ -1,68 +1,71 @@
 import { Decimal } from 'decimal.js';
 
+import {
+  addIntegers,
+  type Integer,
+  isZeroInteger,
+  multiplyIntegers,
+  negateInteger,
+  parseInteger,
+  toDecimal,
+} from './integer';
+
 /** The exact value numerator / denominator * 10^exponent. All three are signed integers. */
 export interface Rational {
-  numerator: Decimal;
-  denominator: Decimal;
+  numerator: Integer;
+  denominator: Integer;
   exponent: number;
 }
-
-/**
- * At the library's maximum precision, sums and products are never rounded. Do not call `div` on
- * these values: a repeating quotient would run to 1e9 digits.
- */
-const ExactDecimal = Decimal.clone({ precision: 1e9 });
 
 /** The longest result has 15 integer digits and 10 decimals; digit 26 decides its rounding. */
 const TruncatedDecimal = Decimal.clone({ precision: 26, rounding: Decimal.ROUND_DOWN });
 
-/** Up to this length, decimal.js takes an integer from a number without parsing any text. */
-const MAX_SMALL_INTEGER_DIGITS = 7;
-
-export const ZERO = new ExactDecimal(0);
-export const ONE = new ExactDecimal(1);
-
-const powersOfTen = new Map<number, Decimal>();
+const powersOfTen = new Map<number, number | Decimal>();
 
 /** `text` is digits with an optional ".". Returns its value times 10^exponent. */
 export function createRational(text: string, exponent = 0): Rational {
   const markIndex = text.indexOf('.');
-  const digits = markIndex === -1 ? text : text.slice(0, markIndex) + text.slice(markIndex + 1);
-  const decimalPlaces = markIndex === -1 ? 0 : digits.length - markIndex;
-  const integer = digits.length <= MAX_SMALL_INTEGER_DIGITS ? Number(digits) : digits;
+  if (markIndex === -1) return { numerator: parseInteger(text), denominator: 1, exponent };
+
+  const decimals = text.slice(markIndex + 1);
   return {
-    numerator: new ExactDecimal(integer),
-    denominator: ONE,
-    exponent: exponent - decimalPlaces,
+    numerator: parseInteger(text.slice(0, markIndex) + decimals),
+    denominator: 1,
+    exponent: exponent - decimals.length,
   };
 }
 
 export function negateRational({ numerator, denominator, exponent }: Rational): Rational {
-  return { numerator: numerator.neg(), denominator, exponent };
+  return { numerator: negateInteger(numerator), denominator, exponent };
 }
 
 export function divideByHundred({ numerator, denominator, exponent }: Rational): Rational {
   return { numerator, denominator, exponent: exponent - 2 };
 }
 
-export function addOrSubtractRationals(
-  left: Rational,
-  operator: '+' | '-',
-  right: Rational,
-): Rational {
+export function addRationals(left: Rational, right: Rational): Rational {
   const exponent = left.exponent < right.exponent ? left.exponent : right.exponent;
-  const leftTerm = expandNumerator(left, right.denominator, exponent);
-  const rightTerm = expandNumerator(right, left.denominator, exponent);
   return {
-    numerator: operator === '+' ? leftTerm.plus(rightTerm) : leftTerm.minus(rightTerm),
+    numerator: addIntegers(
+      expandNumerator(left, right.denominator, exponent),
+      expandNumerator(right, left.denominator, exponent),
+    ),
     denominator: multiplyIntegers(left.denominator, right.denominator),
     exponent,
   };
 }
 
+/** Adds the quotients last, so that the other terms are never expanded by their denominators. */
+export function sumRationals(terms: Rational[]): Rational {
+  if (terms.length <= 2) return terms.reduce(addRationals);
+  const decimals = terms.filter(({ denominator }) => denominator === 1);
+  const quotients = terms.filter(({ denominator }) => denominator !== 1);
+  return decimals.concat(quotients).reduce(addRationals);
+}
+
 export function multiplyRationals(left: Rational, right: Rational): Rational {
   return {
-    numerator: left.numerator.times(right.numerator),
+    numerator: multiplyIntegers(left.numerator, right.numerator),
     denominator: multiplyIntegers(left.denominator, right.denominator),
     exponent: left.exponent + right.exponent,
   };
@@ -70,7 +73,7 @@ export function multiplyRationals(left: Rational, right: Rational): Rational {
 
 /** Returns null if `divisor` is zero. */
 export function divideRationals(dividend: Rational, divisor: Rational): Rational | null {
-  if (divisor.numerator.isZero()) return null;
+  if (isZeroInteger(divisor.numerator)) return null;
   return {
     numerator: multiplyIntegers(dividend.numerator, divisor.denominator),
     denominator: multiplyIntegers(dividend.denominator, divisor.numerator),
@@ -79,33 +82,34 @@ export function divideRationals(dividend: Rational, divisor: Rational): Rational
 }
 
 /** Returns `value` truncated toward zero, with at least 26 significant digits kept. */
-export function truncateRational({ numerator, denominator, exponent }: Rational): Decimal {
-  const quotient = denominator === ONE ? numerator : TruncatedDecimal.div(numerator, denominator);
-  return shiftDecimal(quotient, exponent);
+export function truncateRational(value: Rational): Decimal {
+  const dividend = getScaledNumerator(value);
+  return value.denominator === 1 ? dividend : TruncatedDecimal.div(dividend, value.denominator);
 }
 
 export function isEqualToDecimal(value: Rational, decimal: Decimal | string): boolean {
-  return value.denominator.times(decimal).eq(shiftDecimal(value.numerator, value.exponent));
+  return toDecimal(value.denominator).times(decimal).eq(getScaledNumerator(value));
 }
 
-/** Returns `decimal` times 10^exponent. */
-export function shiftDecimal(decimal: Decimal, exponent: number): Decimal {
-  if (exponent === 0) return decimal;
+/** Returns numerator * 10^exponent. */
+export function getScaledNumerator({ numerator, exponent }: Rational): Decimal {
+  const decimal = toDecimal(numerator);
+  return exponent === 0 ? decimal : decimal.times(getPowerOfTen(exponent));
+}
+
+/** Returns the numerator of `value` at a lower `exponent`, with its denominator times `factor`. */
+function expandNumerator(value: Rational, factor: Integer, exponent: number): Integer {
+  const shift = value.exponent - exponent;
+  const multiplier = shift === 0 ? factor : multiplyIntegers(getPowerOfTen(shift), factor);
+  return multiplyIntegers(value.numerator, multiplier);
+}
+
+/** Returns an `Integer` when `exponent` is not negative. */
+function getPowerOfTen(exponent: number): number | Decimal {
   let power = powersOfTen.get(exponent);
-  if (!power) {
-    power = new ExactDecimal(`1e${exponent}`);
+  if (power === undefined) {
+    power = exponent < 0 ? toDecimal(`1e${exponent}`) : parseInteger(`1${'0'.repeat(exponent)}`);
     powersOfTen.set(exponent, power);
   }
-  return decimal.times(power);
-}
-
-/** Returns the numerator of `value` at `exponent`, with its denominator multiplied by `factor`. */
-function expandNumerator(value: Rational, factor: Decimal, exponent: number): Decimal {
-  return multiplyIntegers(shiftDecimal(value.numerator, value.exponent - exponent), factor);
-}
-
-/** Most denominators are the `ONE` instance, so comparing identity skips most multiplications. */
-function multiplyIntegers(left: Decimal, right: Decimal): Decimal {
-  if (right === ONE) return left;
-  return left === ONE ? right : left.times(right);
+  return power;
 }
