@@ -31,6 +31,9 @@ export function Display({ size, onRequestPaste }: DisplayProps): ReactNode {
   const { calculator } = useStores();
   const mode = useCalculatorStore((state) => state.mode);
   const result = useCalculatorStore((state) => state.lastResult);
+  // The accent's own tint is too close to the screen's background to set the display apart.
+  const tone =
+    mode === 'Plain' ? { ...palette.accent, tint: palette.neutral.tint } : palette.modes[mode];
   const metrics = computeDisplayMetrics(size);
   const { isShort, radius, paddingHorizontal, paddingVertical, watermarkSize } = metrics;
 
@@ -50,7 +53,7 @@ export function Display({ size, onRequestPaste }: DisplayProps): ReactNode {
   return (
     <Animated.View testID="display" style={[{ direction: 'ltr' }, shakeStyle]}>
       <TintedPanel
-        tone={palette.modes[mode]}
+        tone={tone}
         radius={radius}
         watermark={
           result === null

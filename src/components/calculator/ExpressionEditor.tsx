@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-only',
   },
   line: { flexDirection: 'row', alignItems: 'center' },
-  caret: { width: CARET_WIDTH, borderRadius: CARET_WIDTH / 2 },
+  caret: { width: CARET_WIDTH, marginLeft: 1.5, marginRight: 0.5, borderRadius: CARET_WIDTH / 2 },
 });

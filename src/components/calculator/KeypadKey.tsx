@@ -49,7 +49,7 @@ export const KeypadKey = memo(function KeypadKey({
         ]}
       >
         {value === 'backspace' ? (
-          <Icon name="backspace-outline" size={symbolSize} color={color} />
+          <Icon name="backspace-outline" size={Math.round(symbolSize * 0.9)} color={color} />
         ) : (
           <NumberText size={symbolSize} weight={500} color={color} allowFontScaling={false}>
             {symbol}

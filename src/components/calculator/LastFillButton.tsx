@@ -44,8 +44,6 @@ export function LastFillButton({ showsLabel, onLayout }: LastFillButtonProps): R
 export function FittedLastFillButton(): ReactNode {
   const [availableWidth, setAvailableWidth] = useState(Infinity);
   const [labelledWidth, setLabelledWidth] = useState(0);
-  // Yoga limits the button to the slot's width, so a button that fills the slot does not fit.
-  const hasRoomForLabel = labelledWidth + 1 < availableWidth;
 
   return (
     <View
@@ -53,18 +51,27 @@ export function FittedLastFillButton(): ReactNode {
       onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}
       style={styles.slot}
     >
-      <LastFillButton
-        showsLabel={hasRoomForLabel}
-        onLayout={({ nativeEvent }) =>
-          setLabelledWidth(Math.max(labelledWidth, nativeEvent.layout.width))
-        }
-      />
+      <View style={styles.measuringFrame}>
+        <LastFillButton
+          showsLabel={labelledWidth <= availableWidth}
+          onLayout={({ nativeEvent }) =>
+            setLabelledWidth(Math.max(labelledWidth, nativeEvent.layout.width))
+          }
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   slot: { flex: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', justifyContent: 'flex-end' },
+  // Wider than any label, so that the button is measured at its natural width.
+  measuringFrame: {
+    width: 320,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   button: {
     minWidth: MIN_TOUCH_SIZE,
     height: 34,

@@ -47,7 +47,7 @@ export const EntryRow = memo(function EntryRow({ entry, onOpenActions }: EntryRo
         onLongPress={() => onOpenActions(entry)}
       >
         <Surface style={styles.card}>
-          <EntrySummary tag={entry.tag} text={text} maxExpressionLines={3} />
+          <EntrySummary tag={entry.tag} text={text} />
         </Surface>
       </Touchable>
     </SwipeToDelete>

@@ -33,7 +33,7 @@ export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactNode {
           aria-label={text.accessibilityLabel}
           style={styles.summary}
         >
-          <EntrySummary tag={entry.tag} text={text} maxExpressionLines={0} />
+          <EntrySummary tag={entry.tag} text={text} />
         </View>
         {actions.map(({ name, label, icon, run }) => (
           <ListRow

@@ -1,23 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { APP_NAME } from '@/i18n';
 import { useSettingsStore, useWelcomeStore } from '@/state/hooks';
-import { usePalette } from '@/theme';
+import { RADII, usePalette } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useLocale } from '../hooks/useLocale';
 import { LanguageList } from '../LanguageList';
 import { ListGroup } from '../ListGroup';
 import { Logo } from '../Logo';
+import { Surface } from '../Surface';
 import { StepFrame } from './StepFrame';
 
 export function LanguageStep(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const selectedLanguage = useLocale().language;
+  const isShortScreen = useIsShortScreen();
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   const completeStep = useWelcomeStore((state) => state.completeStep);
 
@@ -27,6 +30,7 @@ export function LanguageStep(): ReactNode {
     completeStep('language');
   }
 
+  const languageList = <LanguageList onSelect={(language) => updateSettings({ language })} />;
   const brand = (
     <View style={styles.brand}>
       <Logo size={52} />
@@ -48,9 +52,19 @@ export function LanguageStep(): ReactNode {
       body={t('welcome.languageBody')}
       actions={<Button label={t('common.continue')} onPress={confirmLanguage} />}
     >
-      <ListGroup>
-        <LanguageList onSelect={(language) => updateSettings({ language })} />
-      </ListGroup>
+      {isShortScreen ? (
+        <ListGroup>{languageList}</ListGroup>
+      ) : (
+        <Surface style={styles.listCard}>
+          <ScrollView
+            nestedScrollEnabled
+            style={[StyleSheet.absoluteFill, styles.list]}
+            contentContainerStyle={styles.listContent}
+          >
+            {languageList}
+          </ScrollView>
+        </Surface>
+      )}
     </StepFrame>
   );
 }
@@ -58,4 +72,8 @@ export function LanguageStep(): ReactNode {
 const styles = StyleSheet.create({
   brand: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   brandText: { flex: 1 },
+  // The list scrolls inside its card, so the title stays in view while a tap retranslates it.
+  listCard: { flexGrow: 1, minHeight: 200 },
+  list: { borderRadius: RADII.card },
+  listContent: { paddingHorizontal: 16 },
 });
