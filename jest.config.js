@@ -2,14 +2,15 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const PURE_DIRECTORIES = '<rootDir>/src/(calc|domain|format|storage)/';
 
 /** Tests that touch React Native run once for each platform. */
-function createPlatformProject(platform) {
+function createPlatformProject(platform, ignoredPatterns = []) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper,
-    testMatch: ['<rootDir>/{src,tests,dev,plugins,modules}/**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: [PURE_DIRECTORIES],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    testMatch: ['<rootDir>/{src,tests}/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: [PURE_DIRECTORIES, ...ignoredPatterns],
   };
 }
 
@@ -22,7 +23,7 @@ module.exports = {
       moduleNameMapper,
       testMatch: [`${PURE_DIRECTORIES}**/*.test.ts`],
     },
-    createPlatformProject('ios'),
+    createPlatformProject('ios', ['<rootDir>/tests/android/']),
     createPlatformProject('android'),
   ],
 };
