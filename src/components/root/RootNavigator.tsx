@@ -33,6 +33,7 @@ export function RootNavigator(): ReactNode {
           </Stack.Protected>
           <Stack.Protected guard={!showsWelcome}>
             <Stack.Screen name="index" />
+            <Stack.Screen name="calculator" options={{ animation: 'none' }} />
             <Stack.Screen name="history" />
             <Stack.Screen name="settings" />
             <Stack.Screen name="+not-found" />

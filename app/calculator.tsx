@@ -1,0 +1,1 @@
+export { CalculatorLink as default } from '@/components/root/CalculatorLink';
