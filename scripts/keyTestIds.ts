@@ -1,6 +1,15 @@
 const KEY_NAMES: Record<string, string> = {
-  '.': 'decimal', '+': 'add', '-': 'subtract', '*': 'multiply', '/': 'divide', '%': 'percent',
-  '(': 'parenthesis', ')': 'parenthesis', '=': 'equals', '<': 'backspace', C: 'clear',
+  '.': 'decimal',
+  '+': 'add',
+  '-': 'subtract',
+  '*': 'multiply',
+  '/': 'divide',
+  '%': 'percent',
+  '(': 'parenthesis',
+  ')': 'parenthesis',
+  '=': 'equals',
+  '<': 'backspace',
+  C: 'clear',
 };
 
 /** `character` is canonical text, or "C" for clear, or "<" for backspace. */

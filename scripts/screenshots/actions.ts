@@ -1,22 +1,12 @@
 import type { Locator, Page } from 'playwright-core';
 
-const LONG_PRESS_MS = 700;
+import { getKeyTestId } from '../keyTestIds';
 
-const KEY_NAMES: Record<string, string> = {
-  '.': 'decimal',
-  '+': 'add',
-  '-': 'subtract',
-  '*': 'multiply',
-  '/': 'divide',
-  '%': 'percent',
-  '(': 'parenthesis',
-  ')': 'parenthesis',
-  '=': 'equals',
-};
+const LONG_PRESS_MS = 700;
 
 export async function pressKeys(page: Page, keys: string): Promise<void> {
   for (const key of keys) {
-    await page.getByTestId(`key-${KEY_NAMES[key] ?? key}`).click({ force: true });
+    await page.getByTestId(getKeyTestId(key)).click({ force: true });
   }
 }
 

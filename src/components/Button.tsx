@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, usePalette } from '@/theme';
 
 import { AppText } from './AppText';
+import { useIsShortScreen } from './hooks/useIsShortScreen';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -23,6 +24,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactNode {
   const palette = usePalette();
+  const isShortScreen = useIsShortScreen();
   const { backgroundColor, color } = {
     primary: { backgroundColor: palette.accent.strong, color: palette.onStrong },
     tinted: { backgroundColor: palette.accent.tint, color: palette.accent.strong },
@@ -35,7 +37,13 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      style={[styles.button, variant === 'link' && styles.link, { backgroundColor }, style]}
+      style={[
+        styles.button,
+        isShortScreen && styles.short,
+        variant === 'link' && styles.link,
+        { backgroundColor },
+        style,
+      ]}
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator color={color} />}
@@ -58,6 +66,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: RADII.panel,
   },
+  short: { minWidth: '45%', minHeight: MIN_TOUCH_SIZE, flexGrow: 1 },
   link: { minHeight: MIN_TOUCH_SIZE },
   label: { flexShrink: 1, textAlign: 'center' },
 });

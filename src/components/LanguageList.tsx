@@ -55,7 +55,7 @@ export function LanguageList({ onSelect }: { onSelect: (language: Language) => v
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 57, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
+  row: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
   text: {
     flex: 1,
     flexDirection: 'row',

@@ -1,10 +1,13 @@
+import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { useSettingsStore } from '@/state/hooks';
+import { isFirstRun } from '@/state/settingsStore';
 
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 import { useContentInsets } from './hooks/useContentInsets';
-import { closeScreen } from './navigation';
 
 interface ScreenHeaderProps {
   title: string;
@@ -13,6 +16,16 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactNode {
   const { paddingHorizontal } = useContentInsets();
+  const navigation = useNavigation();
+  const rootPath = useSettingsStore(isFirstRun) ? '/welcome' : '/';
+
+  function closeScreen(): void {
+    // The second half of a double tap must not close the screen below too.
+    if (!navigation.isFocused()) return;
+    // A screen opened by a deep link has nothing below it.
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace(rootPath);
+  }
 
   return (
     <View style={[styles.header, { paddingHorizontal }]}>

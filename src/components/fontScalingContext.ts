@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** False inside an illustration, whose text is part of the picture and keeps its size. */
+/** False where text must keep its size: in an illustration, or in a bar that has no room to grow. */
 export const FontScalingContext = createContext(true);

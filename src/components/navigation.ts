@@ -5,12 +5,6 @@ export function openCalculator(): void {
   router.dismissTo('/');
 }
 
-/** A screen opened by a deep link may have nothing below it. */
-export function closeScreen(): void {
-  if (router.canGoBack()) router.back();
-  else openCalculator();
-}
-
 export function openPrivacyPolicy(): void {
   router.navigate('/privacy');
 }

@@ -30,9 +30,11 @@ export const FAULT_SCENARIOS: Scenario[] = [
     async run(page) {
       // History formats dates while it renders, and Calculator does not.
       await page.evaluate((message) => {
-        Date.prototype.getMonth = () => {
-          throw new Error(message);
-        };
+        Object.assign(Date.prototype, {
+          getMonth() {
+            throw new Error(message);
+          },
+        });
       }, INJECTED_ERROR);
       await page.getByTestId('open-history').click();
     },

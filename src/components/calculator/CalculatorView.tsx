@@ -6,7 +6,7 @@ import { useAdStore } from '@/state/hooks';
 import { SCREEN_MARGIN } from '@/theme';
 
 import { Screen } from '../Screen';
-import { FloatingStorageNotice } from '../StorageNotices';
+import { StorageFaultBar } from '../StorageFaultBar';
 import { AdBanner } from './AdBanner';
 import { CalculatorHeader, NavigationButtons } from './CalculatorHeader';
 import { Display } from './Display';
@@ -21,21 +21,21 @@ export function CalculatorView(): ReactNode {
   const hasBanner = useAdStore((state) => state.banner !== null);
   const [isPasteOpen, setIsPasteOpen] = useState(false);
 
-  const area = { width: window.width - left - right, height: window.height - top - bottom };
+  const sideInset = Math.max(left, right);
+  const area = { width: window.width - 2 * sideInset, height: window.height - top - bottom };
   const { layout, paneWidth, display, keypad, hasRoomForBanner } = computeGeometry(area, hasBanner);
   const isCompact = layout === 'compact';
 
   return (
     <Screen sheet={isPasteOpen && <PasteSheet onClose={() => setIsPasteOpen(false)} />}>
-      <View
-        style={[
-          styles.body,
-          styles[layout],
-          { paddingLeft: left, paddingRight: right, paddingBottom: bottom },
-        ]}
-      >
+      {layout === 'unfolded' && (
+        <View style={{ paddingHorizontal: sideInset + SCREEN_MARGIN }}>
+          <CalculatorHeader />
+        </View>
+      )}
+      <View style={[styles.body, styles[layout], { paddingBottom: bottom }]}>
         <View style={{ width: paneWidth }}>
-          {!isCompact && <CalculatorHeader />}
+          {(layout === 'stacked' || layout === 'landscape') && <CalculatorHeader />}
           <View style={styles.displayRow}>
             {isCompact && <NavigationButtons />}
             <Display size={display} onRequestPaste={() => setIsPasteOpen(true)} />
@@ -45,15 +45,22 @@ export function CalculatorView(): ReactNode {
         <Keypad {...keypad} />
       </View>
       {hasRoomForBanner && <AdBanner />}
-      <FloatingStorageNotice />
+      <StorageFaultBar />
     </Screen>
   );
 }
+
+const SIDE_BY_SIDE = {
+  flexDirection: 'row',
+  justifyContent: 'center',
+  gap: SCREEN_MARGIN,
+} as const;
 
 const styles = StyleSheet.create({
   body: { flex: 1, alignItems: 'center' },
   stacked: { justifyContent: 'flex-start' },
   compact: { justifyContent: 'center' },
-  split: { flexDirection: 'row', justifyContent: 'center', gap: SCREEN_MARGIN },
+  landscape: SIDE_BY_SIDE,
+  unfolded: SIDE_BY_SIDE,
   displayRow: { flexDirection: 'row', alignItems: 'center', gap: COMPACT_GAP },
 });

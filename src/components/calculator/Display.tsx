@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -35,7 +34,7 @@ export function Display({ size, onRequestPaste }: DisplayProps): ReactNode {
   const tone =
     mode === 'Plain' ? { ...palette.accent, tint: palette.neutral.tint } : palette.modes[mode];
   const metrics = computeDisplayMetrics(size);
-  const { isShort, radius, paddingHorizontal, paddingVertical, watermarkSize } = metrics;
+  const { radius, paddingHorizontal, paddingVertical, watermarkSize } = metrics;
 
   const shakeOffset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: shakeOffset.get() }] }));
@@ -60,11 +59,7 @@ export function Display({ size, onRequestPaste }: DisplayProps): ReactNode {
             ? { icon: MODE_ICONS[mode], size: watermarkSize, alignment: 'flex-start' }
             : null
         }
-        style={[
-          size,
-          { paddingHorizontal, paddingVertical },
-          isShort ? styles.centered : styles.bottomAligned,
-        ]}
+        style={{ ...size, paddingHorizontal, paddingVertical, justifyContent: 'center' }}
       >
         {result === null ? (
           <>
@@ -78,8 +73,3 @@ export function Display({ size, onRequestPaste }: DisplayProps): ReactNode {
     </Animated.View>
   );
 }
-
-const styles = StyleSheet.create({
-  centered: { justifyContent: 'center' },
-  bottomAligned: { justifyContent: 'flex-end' },
-});

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { segmentExpression } from '@/format';
 import { useCalculatorStore } from '@/state/hooks';
@@ -7,10 +7,10 @@ import { fitFontSize, ONEST_LINE_HEIGHT, usePalette } from '@/theme';
 
 import { useLocale } from '../hooks/useLocale';
 import { NumberText } from '../NumberText';
+import { CaretScrollView } from './CaretScrollView';
 import type { DisplayMetrics } from './displayMetrics';
 import { estimateExpressionWidth, findCaretIndex } from './expressionLayout';
 import { ExpressionText } from './ExpressionText';
-import { useCaretScroll } from './useCaretScroll';
 import { useExpressionAccessibility } from './useExpressionAccessibility';
 
 /** A longer expression scrolls instead of shrinking further. */
@@ -24,7 +24,7 @@ interface ExpressionEditorProps {
 
 /** Built from `Text`, because a large `TextInput` clips and jumps on Android. */
 export function ExpressionEditor({ metrics, onRequestPaste }: ExpressionEditorProps): ReactNode {
-  const { isShort, textWidth: viewportWidth, expressionSize } = metrics;
+  const { textWidth: viewportWidth, expressionSize } = metrics;
   const palette = usePalette();
   const { numberFormat } = useLocale();
   const expression = useCalculatorStore((state) => state.expression);
@@ -44,7 +44,7 @@ export function ExpressionEditor({ metrics, onRequestPaste }: ExpressionEditorPr
     fitFontSize(widthInEm, viewportWidth, expressionSize),
   );
   const textProps = { size, weight: 500, color: palette.text, operatorColor: modeColor } as const;
-  const scrollProps = useCaretScroll(caretPosition * lineWidth, lineWidth, viewportWidth);
+  const lineHeight = Math.ceil(expressionSize * ONEST_LINE_HEIGHT);
   const accessibilityProps = useExpressionAccessibility(segments, onRequestPaste);
 
   /** A screen reader's click has no touch position, and leaves the caret where it is. */
@@ -56,13 +56,11 @@ export function ExpressionEditor({ metrics, onRequestPaste }: ExpressionEditorPr
   }
 
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={{ flexGrow: isShort ? 0 : 1 }}
-      contentContainerStyle={styles.content}
-      {...scrollProps}
+    <CaretScrollView
+      caretOffset={caretPosition * lineWidth}
+      lineWidth={lineWidth}
+      lineHeight={lineHeight}
+      viewportWidth={viewportWidth}
     >
       <Pressable
         testID="expression"
@@ -78,7 +76,7 @@ export function ExpressionEditor({ metrics, onRequestPaste }: ExpressionEditorPr
         <View
           testID="expression-line"
           onLayout={({ nativeEvent }) => setLineWidth(nativeEvent.layout.width)}
-          style={[styles.line, { height: Math.ceil(expressionSize * ONEST_LINE_HEIGHT) }]}
+          style={[styles.line, { height: lineHeight }]}
         >
           {expression === '' && (
             <NumberText
@@ -95,12 +93,11 @@ export function ExpressionEditor({ metrics, onRequestPaste }: ExpressionEditorPr
           <ExpressionText segments={segments.slice(segmentsBeforeCaret.length)} {...textProps} />
         </View>
       </Pressable>
-    </ScrollView>
+    </CaretScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
   // With `box-only`, `locationX` is relative to this view and not to the text under the finger.
   touchArea: {
     flexGrow: 1,

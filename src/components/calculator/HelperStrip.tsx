@@ -16,6 +16,7 @@ import { ModeChip } from './ModeChip';
 /** With icons, the three chips need this width plus that of their labels. */
 const CHIP_CHROME_WIDTH = 160;
 const AVERAGE_CHARACTER_WIDTH = 8;
+const MIN_WIDTH_WITH_ICONS = 280;
 
 function selectHint({
   mode,
@@ -44,7 +45,9 @@ export function HelperStrip({ width, isCompact }: HelperStripProps): ReactNode {
   const hasFourthChip = offersLastFill && isCompact;
   const labelLength = HELPER_MODES.map((mode) => t(`modes.${mode}`)).join('').length;
   const showsIcons =
-    !hasFourthChip && width >= CHIP_CHROME_WIDTH + labelLength * AVERAGE_CHARACTER_WIDTH;
+    !hasFourthChip &&
+    width >=
+      Math.max(MIN_WIDTH_WITH_ICONS, CHIP_CHROME_WIDTH + labelLength * AVERAGE_CHARACTER_WIDTH);
 
   return (
     <View style={{ paddingTop: gap }}>

@@ -5,14 +5,14 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { segmentExpression } from '@/format';
 import { useCalculatorStore } from '@/state/hooks';
-import { DURATIONS_MS, usePalette } from '@/theme';
+import { DURATIONS_MS, fitFontSize, usePalette } from '@/theme';
 
 import { Badge } from '../Badge';
 import { useLocale } from '../hooks/useLocale';
 import { NumberText } from '../NumberText';
 import { CopyableNumber } from './CopyableNumber';
-import type { DisplayMetrics } from './displayMetrics';
-import { truncateStart } from './expressionLayout';
+import { MIN_EVALUATED_EXPRESSION_SIZE, type DisplayMetrics } from './displayMetrics';
+import { estimateExpressionWidth, truncateStart } from './expressionLayout';
 import { ExpressionText } from './ExpressionText';
 import { useExpressionAccessibility } from './useExpressionAccessibility';
 
@@ -29,7 +29,7 @@ interface SavedResultProps {
 
 /** The display after =. A tap on the expression reopens it. */
 export function SavedResult({ result, metrics, onRequestPaste }: SavedResultProps): ReactNode {
-  const { isShort, textWidth, evaluatedExpressionSize: size, resultSize } = metrics;
+  const { isShort, textWidth, evaluatedExpressionSize, resultSize } = metrics;
   const { t } = useTranslation();
   const palette = usePalette();
   const { numberFormat, direction } = useLocale();
@@ -42,6 +42,14 @@ export function SavedResult({ result, metrics, onRequestPaste }: SavedResultProp
   const tagColor = palette.modes[savedTag].strong;
   const tagName = t(`modes.${savedTag}`);
   const expressionWidth = isShort ? textWidth * (1 - INLINE_BADGE_RATIO) : textWidth;
+  const size = Math.max(
+    MIN_EVALUATED_EXPRESSION_SIZE,
+    fitFontSize(
+      estimateExpressionWidth(segments) + EQUALS_WIDTH,
+      expressionWidth,
+      evaluatedExpressionSize,
+    ),
+  );
 
   return (
     <>
@@ -49,9 +57,9 @@ export function SavedResult({ result, metrics, onRequestPaste }: SavedResultProp
         <View style={styles.badge}>
           <View style={{ direction }}>
             <Badge
-              icon={isShort ? undefined : 'check'}
+              icon="check"
               label={isShort ? tagName : t('calculator.savedAs', { tag: tagName })}
-              tone={{ strong: tagColor, tint: palette.surface }}
+              tone={{ strong: tagColor, tint: isShort ? 'transparent' : palette.surface }}
               maxFontScale={isShort ? 1 : 1.2}
             />
           </View>

@@ -17,11 +17,14 @@ const MIN_CELL_SIZE = MIN_TOUCH_SIZE + 2;
 /** The largest share of its cell's width and height that a key takes. */
 const KEY_WIDTH_RATIO = 0.83;
 const KEY_HEIGHT_RATIO = 0.89;
+/** An unfolded screen has height to spare, so its rows spread out. */
+const UNFOLDED_KEY_HEIGHT_RATIO = 0.7;
 
 const MIN_STACKED_HEIGHT = 520;
 const MIN_SPLIT_WIDTH = 560;
 const MAX_SPLIT_WIDTH = 1040;
-const MAX_SPLIT_HEIGHT = 520;
+const MIN_UNFOLDED_HEIGHT = 560;
+const PANE_WIDTH_RATIO = 0.46;
 const NARROW_WIDTH = 320;
 const NARROW_MARGIN = 12;
 const BOTTOM_PADDING = 8;
@@ -44,8 +47,8 @@ export interface KeypadGeometry {
 }
 
 export interface CalculatorGeometry {
-  /** `stacked` suits a phone, `compact` a flip cover, `split` landscape and unfolded screens. */
-  layout: 'stacked' | 'compact' | 'split';
+  /** `stacked` suits a phone and `compact` a flip cover; the others put the keypad beside the display. */
+  layout: 'stacked' | 'compact' | 'landscape' | 'unfolded';
   /** The width of the header and the helper strip. */
   paneWidth: number;
   display: Size;
@@ -85,25 +88,30 @@ function computeCompactGeometry(area: Size): CalculatorGeometry {
 }
 
 function computeSplitGeometry(area: Size): CalculatorGeometry {
+  const isUnfolded = area.height >= MIN_UNFOLDED_HEIGHT;
   const width = Math.min(area.width, MAX_SPLIT_WIDTH) - 3 * SCREEN_MARGIN;
-  const height = Math.min(area.height, MAX_SPLIT_HEIGHT);
-  const paneWidth = Math.round(width * 0.48);
-  const isTall = area.height >= MIN_STACKED_HEIGHT;
-  const keypad = fitKeypad(
-    isTall ? TALL_GRID : SHORT_GRID,
-    width - paneWidth,
-    height - 2 * BOTTOM_PADDING,
-  );
-  const paneHeight = isTall ? getKeypadHeight(keypad) : height;
-  const display = {
-    width: paneWidth,
-    height: paneHeight - HEADER_HEIGHT - getStripHeight('regular'),
-  };
-  const hasRoomForBanner = area.height - height >= BANNER_HEIGHT;
-  return { layout: 'split', paneWidth, display, keypad, hasRoomForBanner };
+  const paneWidth = Math.round(width * PANE_WIDTH_RATIO);
+  const stripHeight = getStripHeight('regular');
+
+  if (!isUnfolded) {
+    const keypad = fitKeypad(SHORT_GRID, width - paneWidth, area.height - 2 * BOTTOM_PADDING);
+    const display = { width: paneWidth, height: area.height - HEADER_HEIGHT - stripHeight };
+    return { layout: 'landscape', paneWidth, display, keypad, hasRoomForBanner: false };
+  }
+
+  // The panes are centred, so they leave a banner's height free both above and below.
+  const maxHeight = area.height - HEADER_HEIGHT - 2 * BANNER_HEIGHT;
+  const keypad = fitKeypad(TALL_GRID, width - paneWidth, maxHeight, UNFOLDED_KEY_HEIGHT_RATIO);
+  const display = { width: paneWidth, height: getKeypadHeight(keypad) - stripHeight };
+  return { layout: 'unfolded', paneWidth, display, keypad, hasRoomForBanner: true };
 }
 
-function fitKeypad(grid: KeyGrid, width: number, maxHeight: number): KeypadGeometry {
+function fitKeypad(
+  grid: KeyGrid,
+  width: number,
+  maxHeight: number,
+  minHeightRatio = KEY_HEIGHT_RATIO,
+): KeypadGeometry {
   const cellWidth = width / grid.columnCount;
   const maxCellHeight = Math.max(MIN_CELL_SIZE, Math.floor(maxHeight / grid.rows.length));
   const fittingDiameter = Math.min(cellWidth * KEY_WIDTH_RATIO, maxCellHeight * KEY_HEIGHT_RATIO);
@@ -111,7 +119,7 @@ function fitKeypad(grid: KeyGrid, width: number, maxHeight: number): KeypadGeome
     MIN_TOUCH_SIZE,
     Math.min(MAX_KEY_DIAMETER, Math.floor(fittingDiameter)),
   );
-  const cellHeight = Math.min(maxCellHeight, Math.round(keyDiameter / KEY_HEIGHT_RATIO));
+  const cellHeight = Math.min(maxCellHeight, Math.round(keyDiameter / minHeightRatio));
   return { grid, cellWidth, cellHeight, keyDiameter };
 }
 

@@ -7,7 +7,7 @@ import { useHistoryStore } from '@/state/hooks';
 import { DURATIONS_MS } from '@/theme';
 
 import { useContentInsets } from '../hooks/useContentInsets';
-import { InlineStorageNotices } from '../StorageNotices';
+import { StorageFaultCards } from '../StorageFaultCards';
 import { DayHeader } from './DayHeader';
 import { EmptyHistory } from './EmptyHistory';
 import { EntryRow } from './EntryRow';
@@ -48,7 +48,7 @@ export function EntryList({ filter, onOpenActions }: EntryListProps): ReactNode 
       itemLayoutAnimation={COLLAPSE_TRANSITION}
       initialNumToRender={12}
       windowSize={5}
-      ListHeaderComponent={InlineStorageNotices}
+      ListHeaderComponent={StorageFaultCards}
       // History that could not be read is not empty; the notice above explains it.
       ListEmptyComponent={isLoaded ? <EmptyHistory filter={filter} /> : null}
       contentContainerStyle={{

@@ -5,6 +5,7 @@ import type { PermissionKind } from '@/domain/permissions';
 import { usePermissionStore } from '@/state/hooks';
 
 import { BottomSheet } from '../BottomSheet';
+import { ButtonGroup } from '../ButtonGroup';
 import { PERMISSION_ICONS } from '../Icon';
 import { SheetHeader } from '../SheetHeader';
 import { PrimerActions } from './PrimerActions';
@@ -31,7 +32,9 @@ export function PrimerSheet({ kind, onClose }: PrimerSheetProps): ReactNode {
         body={t(`permissions.${kind}.body`)}
       />
       <PrimerDetails kind={kind} />
-      <PrimerActions kind={kind} onAllow={allowPermission} onSkip={onClose} />
+      <ButtonGroup>
+        <PrimerActions kind={kind} onAllow={allowPermission} onSkip={onClose} />
+      </ButtonGroup>
     </BottomSheet>
   );
 }

@@ -19,7 +19,7 @@ import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { SectionTitle } from '../SectionTitle';
 import { SegmentedControl } from '../SegmentedControl';
-import { InlineStorageNotices } from '../StorageNotices';
+import { StorageFaultCards } from '../StorageFaultCards';
 import { AdConsentSheet } from './AdConsentSheet';
 import { AfterCallSection } from './AfterCallSection';
 import { DisclosureRow } from './DisclosureRow';
@@ -53,7 +53,7 @@ export function SettingsView(): ReactNode {
     >
       <ScreenHeader title={t('settings.title')} />
       <ScrollView contentContainerStyle={contentInsets}>
-        <InlineStorageNotices />
+        <StorageFaultCards />
 
         <SectionTitle>{t('settings.appearance')}</SectionTitle>
         <View style={styles.appearance}>

@@ -6,7 +6,6 @@ import { useAdStore, useSettingsStore, useWelcomeStore } from '@/state/hooks';
 
 import { Button } from '../Button';
 import { FeatureList } from '../FeatureList';
-import { openPrivacyPolicy } from '../navigation';
 import { BannerIllustration } from './illustrations/BannerIllustration';
 import { StepFrame } from './StepFrame';
 
@@ -16,30 +15,26 @@ export function AdConsentStep(): ReactNode {
   const chooseConsent = useAdStore((state) => state.chooseConsent);
   const completeStep = useWelcomeStore((state) => state.completeStep);
 
-  const actions = (
-    <>
-      <Button variant="link" label={t('privacy.title')} onPress={openPrivacyPolicy} />
-      {AD_CONSENT_ANSWERS.map((answer) => (
-        <Button
-          key={answer}
-          variant="tinted"
-          label={t(`ads.answers.${answer}`)}
-          icon={answer === savedAnswer ? 'check' : undefined}
-          aria-selected={answer === savedAnswer}
-          onPress={() => {
-            chooseConsent(answer);
-            completeStep('adConsent');
-          }}
-        />
-      ))}
-    </>
-  );
+  const actions = AD_CONSENT_ANSWERS.map((answer) => (
+    <Button
+      key={answer}
+      variant="tinted"
+      label={t(`ads.answers.${answer}`)}
+      icon={answer === savedAnswer ? 'check' : undefined}
+      aria-selected={answer === savedAnswer}
+      onPress={() => {
+        chooseConsent(answer);
+        completeStep('adConsent');
+      }}
+    />
+  ));
 
   return (
     <StepFrame
       illustration={<BannerIllustration />}
       title={t('ads.title')}
       body={t('ads.body')}
+      showsPolicyLink
       actions={actions}
     >
       <FeatureList

@@ -7,7 +7,6 @@ import { usePermissionStore, useWelcomeStore } from '@/state/hooks';
 import { Button } from '../Button';
 import { FeatureList, type Feature } from '../FeatureList';
 import { PERMISSION_ICONS } from '../Icon';
-import { openPrivacyPolicy } from '../navigation';
 import { HelpersIllustration } from './illustrations/HelpersIllustration';
 import { StepFrame } from './StepFrame';
 
@@ -30,19 +29,13 @@ export function IntroStep(): ReactNode {
           { icon: 'shield-check-outline', text: t('welcome.introNoPermissions') },
         ];
 
-  const actions = (
-    <>
-      <Button variant="link" label={t('privacy.title')} onPress={openPrivacyPolicy} />
-      <Button label={t('common.continue')} onPress={() => completeStep('intro')} />
-    </>
-  );
-
   return (
     <StepFrame
       illustration={<HelpersIllustration />}
       title={t('welcome.introTitle')}
       body={t('welcome.introBody')}
-      actions={actions}
+      showsPolicyLink
+      actions={<Button label={t('common.continue')} onPress={() => completeStep('intro')} />}
     >
       <FeatureList features={features} />
     </StepFrame>

@@ -58,6 +58,7 @@ export function LanguageStep(): ReactNode {
         <Surface style={styles.listCard}>
           <ScrollView
             nestedScrollEnabled
+            persistentScrollbar
             style={[StyleSheet.absoluteFill, styles.list]}
             contentContainerStyle={styles.listContent}
           >

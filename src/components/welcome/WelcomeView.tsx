@@ -8,7 +8,7 @@ import { BackButton } from '../BackButton';
 import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
 import { useContentInsets } from '../hooks/useContentInsets';
 import { Screen } from '../Screen';
-import { FloatingStorageNotice } from '../StorageNotices';
+import { StorageFaultBar } from '../StorageFaultBar';
 import { AdConsentStep } from './AdConsentStep';
 import { FinishStep } from './FinishStep';
 import { IntroStep } from './IntroStep';
@@ -34,7 +34,7 @@ export function WelcomeView(): ReactNode {
       <StepTransition key={step} isForward={lastOffset === 1}>
         <StepContent step={step} />
       </StepTransition>
-      <FloatingStorageNotice />
+      <StorageFaultBar />
     </Screen>
   );
 }

@@ -51,7 +51,7 @@ export const en = {
   toasts: {
     copied: 'Copied',
     copyFailed: "Couldn't copy. Try again.",
-    expressionTooLong: 'Up to {{limit}} characters fit',
+    expressionTooLong: 'The limit is {{limit}} characters',
     systemSettingsFailed: "Couldn't open system settings",
   },
   paste: {
@@ -59,13 +59,13 @@ export const en = {
     title: 'Paste from the clipboard',
     body: 'A price or a whole calculation goes in at the cursor.',
     ambiguousTitle: 'Which number is {{number}}?',
-    ambiguousBody: 'It can be read in two ways. Pick the one you mean.',
+    ambiguousBody: 'It can be read two ways. Pick the right one.',
     decimalReading: 'With decimals',
     groupedReading: 'Whole number',
     refusedTitle: 'Nothing was pasted',
     refusals: {
       empty: 'There is no number on the clipboard. Copy one, then try again.',
-      tooLong: 'The copied text is too long. Up to {{limit}} characters fit.',
+      tooLong: 'The copied text is too long. The limit is {{limit}} characters.',
       unsupportedText: '“{{excerpt}}” is not a number or an operator. Copy just the number.',
       invalidNumber: "“{{excerpt}}” can't be read as one number. Check its separators.",
       invalidExpression:

@@ -1,15 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePalette } from '@/theme';
+
 import { IllustrationPanel } from './IllustrationPanel';
-import { PERMISSION_ICONS } from '../../Icon';
+import { IconBox } from '../../IconBox';
 import { NotificationCard } from '../../NotificationCard';
 
 export function AfterCallIllustration(): ReactNode {
   const { t } = useTranslation();
+  const { accent, onStrong } = usePalette();
 
   return (
-    <IllustrationPanel watermarkIcon={PERMISSION_ICONS.phone}>
+    <IllustrationPanel watermarkIcon="clock-outline">
+      <IconBox
+        icon="phone-hangup-outline"
+        size={56}
+        tone={{ strong: onStrong, tint: accent.strong }}
+      />
       <NotificationCard
         title={t('afterCall.title')}
         body={t('afterCall.body')}

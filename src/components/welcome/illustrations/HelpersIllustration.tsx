@@ -23,7 +23,7 @@ const EXAMPLE_EXPRESSIONS: Record<HelperMode, string> = {
 
 export function HelpersIllustration(): ReactNode {
   return (
-    <IllustrationPanel watermarkIcon={MODE_ICONS.Fill}>
+    <IllustrationPanel watermarkIcon={MODE_ICONS.Range}>
       {HELPER_MODES.map((mode) => (
         <HelperExample key={mode} mode={mode} />
       ))}

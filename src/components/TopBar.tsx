@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DURATIONS_MS, usePalette } from '@/theme';
+
+import { AppText } from './AppText';
+import { useAnnouncement } from './hooks/useAnnouncement';
+import { Icon, type IconName } from './Icon';
+
+const MARGIN = 10;
+
+interface TopBarProps {
+  message: string;
+  color: string;
+  icon?: IconName;
+  /** Controls after the message. A bar without any lets touches through. */
+  children?: ReactNode;
+}
+
+/** A message that is announced, and drawn over the screen's header so that it hides no content. */
+export function TopBar({ message, color, icon, children }: TopBarProps): ReactNode {
+  const { onStrong, shadow } = usePalette();
+  const { top, left, right } = useSafeAreaInsets();
+  const sideMargin = Math.max(left, right) + MARGIN;
+  useAnnouncement(message);
+
+  return (
+    <Animated.View
+      role="alert"
+      entering={FadeInUp.duration(DURATIONS_MS.change)}
+      exiting={FadeOut.duration(DURATIONS_MS.change)}
+      style={[
+        styles.bar,
+        {
+          top: top + 4,
+          left: sideMargin,
+          right: sideMargin,
+          backgroundColor: color,
+          boxShadow: shadow,
+        },
+        children === undefined && styles.untouchable,
+      ]}
+    >
+      {icon && <Icon name={icon} size={20} color={onStrong} />}
+      <AppText
+        variant="segment"
+        color={onStrong}
+        maxFontSizeMultiplier={1.2}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 16,
+    borderRadius: 18,
+  },
+  untouchable: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: 6 },
+});
