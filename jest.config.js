@@ -15,7 +15,8 @@ function createPlatformProject(platform, ignoredPatterns = []) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first test of a file compiles every screen when Jest's cache is empty.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'pure',

@@ -1,6 +1,5 @@
 import '@expo/metro-runtime';
 
-
 import { AppRoot } from '@/components/root/AppRoot';
 import { deviceClipboardService } from '@/services/device/clipboard';
 import { createDeviceKeyFeedbackService } from '@/services/device/keyFeedback';

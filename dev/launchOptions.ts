@@ -2,7 +2,6 @@ import { PERMISSION_STATUSES } from '@/domain/permissions';
 import { getLinkingURL, parse } from 'expo-linking';
 import * as v from 'valibot';
 
-
 import { FAKE_AD_MODES } from './fakes/ads';
 
 const permissionOptionSchema = v.optional(v.picklist([...PERMISSION_STATUSES, 'notApplicable']));

@@ -2,7 +2,18 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { DARK_PALETTE } from '@/theme';
 
-import { advanceTime, answerDialog, getHistoryRows, getOpenDialogs, launchApp, pressButton, pressControl, restartApp, swipeEntry, touchKeys } from './support/app';
+import {
+  advanceTime,
+  answerDialog,
+  getHistoryRows,
+  getOpenDialogs,
+  launchApp,
+  pressButton,
+  pressControl,
+  restartApp,
+  swipeEntry,
+  touchKeys,
+} from './support/app';
 import { FILL_ENTRY, RANGE_ENTRY } from './support/entries';
 import { launchAtNotificationPrimer, launchFirstRun, pressStepButtons } from './support/welcome';
 

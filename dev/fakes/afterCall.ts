@@ -1,7 +1,6 @@
 import type { AfterCallConfiguration, AfterCallService } from '@/services';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-
 interface FakeAfterCallState {
   configuration: AfterCallConfiguration | null;
   isCardPosted: boolean;

@@ -9,7 +9,6 @@ import { StyleSheet } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-
 import type { FakeAfterCallService } from '../fakes/afterCall';
 
 /** Adds a button to Settings that ends a call, and draws the card that Android would post. */

@@ -1,4 +1,3 @@
-
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Surface } from '@/components/Surface';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { PROPERTY_OPTIONS } from '../../tests/support/arbitraries';
 import { addIntegers, multiplyIntegers, parseInteger } from './integer';
+import { PROPERTY_OPTIONS } from '../../tests/support/arbitraries';
 
 const safeInteger = fc.oneof(
   fc.maxSafeInteger(),

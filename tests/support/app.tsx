@@ -7,8 +7,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { AppProviders } from '@/components/root/AppProviders';
 import { createStores } from '@/state/stores';
 
-import { getKeyTestId } from '../../scripts/keyTestIds';
 import { createTestServices } from './testServices';
+import { getKeyTestId } from '../../scripts/keyTestIds';
 
 /** Renders the real routes and stores over fake services, which it returns. */
 export async function launchApp(options = {}) {

@@ -1,10 +1,10 @@
 import type { DeviceLocale } from '@/domain/language';
 import { INITIAL_SETTINGS } from '@/domain/settings';
 
+import { createMemoryStorage, HISTORY_KEY, SETTINGS_KEY } from './memoryStorage';
 import { createFakeAdService } from '../../dev/fakes/ads';
 import { createFakeAfterCallService } from '../../dev/fakes/afterCall';
 import { createFakePermissionService } from '../../dev/fakes/permissions';
-import { createMemoryStorage, HISTORY_KEY, SETTINGS_KEY } from './memoryStorage';
 
 export const US_LOCALE: DeviceLocale = {
   languageCode: 'en',
@@ -14,12 +14,24 @@ export const US_LOCALE: DeviceLocale = {
   uses24HourClock: false,
 };
 
-const RETURNING_USER_SETTINGS = { ...INITIAL_SETTINGS, language: 'en', adConsent: 'nonPersonalised', onboardingDone: true };
+const RETURNING_USER_SETTINGS = {
+  ...INITIAL_SETTINGS,
+  language: 'en',
+  adConsent: 'nonPersonalised',
+  onboardingDone: true,
+};
 
 let uuidCount = 0;
 
 /** Describes a returning user's phone. `settings: null` makes it a fresh install. */
-export function createTestServices({ settings = {}, entries = null, permissions = {}, adMode = 'noFill', ringerMode = 'normal', deviceLocale = US_LOCALE } = {}) {
+export function createTestServices({
+  settings = {},
+  entries = null,
+  permissions = {},
+  adMode = 'noFill',
+  ringerMode = 'normal',
+  deviceLocale = US_LOCALE,
+} = {}) {
   const storage = createMemoryStorage();
   if (settings) storage.setDocument(SETTINGS_KEY, { ...RETURNING_USER_SETTINGS, ...settings });
   if (entries) storage.setDocument(HISTORY_KEY, entries);
@@ -49,7 +61,11 @@ export function createTestServices({ settings = {}, entries = null, permissions 
         clipboardText = text;
       }),
     },
-    screenReader: { isEnabled: jest.fn().mockResolvedValue(false), announceText: jest.fn(), moveFocus: jest.fn() },
+    screenReader: {
+      isEnabled: jest.fn().mockResolvedValue(false),
+      announceText: jest.fn(),
+      moveFocus: jest.fn(),
+    },
     getDeviceLocale: () => deviceLocale,
     createUuid: () => `uuid-${(uuidCount += 1)}`,
   };

@@ -301,7 +301,7 @@ describe('Home access', () => {
     void permissions.requestPermission('home').finally(onSettled);
 
     emitAppStateEvent('change', 'background');
-    await new Promise((resolve) => setTimeout(resolve));
+    await jest.advanceTimersByTimeAsync(60_000);
 
     expect(onSettled).not.toHaveBeenCalled();
   });
