@@ -11,6 +11,7 @@ import {
   pressButton,
   pressControl,
   restartApp,
+  selectTab,
   swipeEntry,
   touchKeys,
 } from './support/app';
@@ -101,7 +102,7 @@ describe('acceptance check 7: empty filter', () => {
   it('shows the empty state and its button when no row has the tag', async () => {
     await launchApp({ entries: [FILL_ENTRY] });
     await pressButton('History');
-    await pressControl('tab', 'Range');
+    await selectTab('Range');
 
     expect(screen.getByText('No Range entries yet')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Go to keypad' })).toBeOnTheScreen();

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { ru } from '@/i18n/locales/ru';
+
 import {
   advanceTime,
   getHistoryRows,
@@ -28,10 +30,19 @@ it.each([
   expect(screenReader.announceText.mock.calls).toEqual([[announcement]]);
 });
 
-it.each(['/', '/history', '/settings', '/privacy'])(
-  'gives every control on %s a Russian name',
-  async (url) => {
-    await launchApp({ url, entries: [FILL_ENTRY], settings: { language: 'ru' } });
+it.each([
+  { surface: 'Calculator', url: '/' },
+  { surface: 'History', url: '/history' },
+  { surface: 'the History menu', url: '/history', button: ru.history.menu },
+  { surface: 'Settings', url: '/settings' },
+  { surface: 'the ads sheet', url: '/settings', button: new RegExp(ru.ads.name) },
+  { surface: 'the privacy policy', url: '/privacy' },
+  { surface: 'Welcome', url: '/', onboardingDone: false },
+])(
+  'gives every control of $surface a Russian name',
+  async ({ url, button, onboardingDone = true }) => {
+    await launchApp({ url, entries: [FILL_ENTRY], settings: { language: 'ru', onboardingDone } });
+    if (button) await pressButton(button);
 
     for (const control of screen.getAllByRole(/^(button|switch|radio|tab|adjustable)$/)) {
       expect(control).toHaveAccessibleName(/^\d$|^[А-Я]/);

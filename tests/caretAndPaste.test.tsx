@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import {
+  advanceTime,
   getHistoryRows,
   launchApp,
   longPressElement,
@@ -58,6 +59,7 @@ describe('caret', () => {
     await launchApp();
     await touchKeys('8'.repeat(40));
     layOutLine(800);
+    await advanceTime(20);
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
       x: 800 - VIEWPORT_WIDTH,
@@ -73,6 +75,16 @@ describe('caret', () => {
     expect(screen.getByTestId('expression')).toHaveAccessibilityValue({
       text: '40×25, cursor after 2',
     });
+  });
+
+  it('explains why backspace keeps the operator between two decimals', async () => {
+    await launchApp();
+    await touchKeys('1.5+2.');
+    await performAccessibilityAction(screen.getByTestId('expression'), 'decrement');
+    await performAccessibilityAction(screen.getByTestId('expression'), 'decrement');
+    await touchKeys('<');
+
+    expect(screen.getByText('Type another operator to replace this one')).toBeOnTheScreen();
   });
 
   it('reopens an evaluated expression on a tap', async () => {
@@ -100,6 +112,23 @@ describe('paste', () => {
     await pasteText(services, '$1,234.50');
 
     expect(screen.getByTestId('expression')).toHaveTextContent('2×1,234.50');
+  });
+
+  it('subtracts a pasted discount', async () => {
+    const services = await launchApp();
+    await touchKeys('70');
+    await pasteText(services, '−5 %');
+
+    expect(screen.getByTestId('preview')).toHaveTextContent('66.5');
+  });
+
+  it('keeps the second half of a double tap on Paste from the keys', async () => {
+    await pasteText(await launchApp(), '1.75');
+    expect(screen.getByTestId('touch-guard')).toHaveStyle({ pointerEvents: 'none' });
+
+    await advanceTime(300);
+
+    expect(screen.getByTestId('touch-guard')).not.toHaveStyle({ pointerEvents: 'none' });
   });
 
   it('reads 0.045 as 0,045 in Italian', async () => {

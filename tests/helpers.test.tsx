@@ -85,6 +85,14 @@ describe('Use last fill', () => {
     expect(screen.getByText('fill total ÷ its distance × trip distance')).toBeOnTheScreen();
   });
 
+  it('starts a second trip after the first is finished', async () => {
+    await launchWithReusedFill();
+    await touchKeys('/4=');
+    await pressButton('Use last fill');
+
+    expect(screen.getByTestId('expression')).toHaveTextContent('70');
+  });
+
   it('shrinks to its icon when the hint leaves too little width', async () => {
     await launchApp({ entries: [FILL_ENTRY] });
     await pressButton('Cost');

@@ -7,8 +7,8 @@ import {
   longPressElement,
   performAccessibilityAction,
   pressButton,
-  pressControl,
   restartApp,
+  selectTab,
   swipeEntry,
   touchKeys,
 } from './support/app';
@@ -30,7 +30,7 @@ describe('list', () => {
     ['Cost', ['Cost']],
   ])('lists on the tab %s the rows %j', async (tab, expectedTags) => {
     await launchHistory();
-    await pressControl('tab', tab);
+    await selectTab(tab);
 
     expect(getRowTags()).toEqual(expectedTags);
   });
@@ -165,11 +165,11 @@ describe('Clear all', () => {
 
   it('covers every tag, whichever tab is selected', async () => {
     await launchHistory();
-    await pressControl('tab', 'Fill');
+    await selectTab('Fill');
     await pressButton('More options');
     await pressButton('Clear all');
     await pressButton('Clear all');
-    await pressControl('tab', 'All');
+    await selectTab('All');
 
     expect(screen.getByText('No entries yet')).toBeOnTheScreen();
   });

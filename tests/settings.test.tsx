@@ -107,12 +107,24 @@ describe('permission toggles', () => {
     ['granted', true],
     ['denied', false],
   ])('follows the answer %s with the state %s', async (status, checked) => {
-    const services = await launchSettings({ permissions: { phone: 'denied' } });
+    const services = await launchSettings({
+      permissions: { notifications: 'granted', phone: 'denied' },
+      settings: { notificationsEnabled: true },
+    });
     await pressControl('switch', /^After-call tools/);
     await pressButton('Allow');
     await answerDialog(services, status);
 
     expect(screen.getByRole('switch', { name: /^After-call tools/, checked })).toBeOnTheScreen();
+  });
+
+  it('follows granted phone access with the primer for missing notifications', async () => {
+    const services = await launchSettings();
+    await pressControl('switch', /^After-call tools/);
+    await pressButton('Allow');
+    await answerDialog(services, 'granted');
+
+    expect(screen.getByText('Allow notifications?')).toBeOnTheScreen();
   });
 
   it('switches on without a primer when permission is granted', async () => {

@@ -54,6 +54,14 @@ it('reports a failed write until a retry succeeds', async () => {
   expect(screen.queryByText("History couldn't be saved")).toBeNull();
 });
 
+it('does not call a result saved when its write failed', async () => {
+  const { storage } = await launchApp();
+  storage.failingWrites.add(HISTORY_KEY);
+  await touchKeys('2+2=');
+
+  expect(screen.queryByText('Saved as Plain')).toBeNull();
+});
+
 it('does not cover the Calculator again for a failure that was closed', async () => {
   const { storage } = await launchApp();
   storage.failingWrites.add(HISTORY_KEY);

@@ -13,7 +13,7 @@ import { createTestServices } from './support/testServices';
 import { STEP_DELAY_MS } from './support/welcome';
 import { FAKE_AD_MODES } from '../dev/fakes/ads';
 
-const url = fc.constantFrom('/', '/history', '/settings', '/privacy');
+const urlArbitrary = fc.constantFrom('/', '/history', '/settings', '/privacy');
 
 const eventArbitrary = fc.oneof(
   // `buttonIndices` count from the bottom of the screen, where the buttons that advance are.
@@ -34,18 +34,21 @@ const eventArbitrary = fc.oneof(
   },
   {
     weight: 1,
-    arbitrary: fc.record({ type: fc.constantFrom('back', 'foreground', 'restart'), url }),
+    arbitrary: fc.record({
+      type: fc.constantFrom('back', 'foreground', 'restart'),
+      url: urlArbitrary,
+    }),
   },
 );
 
 /** Wraps the services with recorders of what the two invariants are about. */
-function createMonitoredPhone(adMode) {
+function createRecorder(adMode) {
   const services = createTestServices({
     settings: null,
     adMode,
     permissions: { home: 'notAsked' },
   });
-  const phone = {
+  const recorder = {
     services,
     openRequests: [],
     maxOpenRequestCount: 0,
@@ -54,20 +57,23 @@ function createMonitoredPhone(adMode) {
 
   services.permissions.requestPermission = () =>
     new Promise((resolve, reject) => {
-      phone.openRequests.push((outcome) =>
+      recorder.openRequests.push((outcome) =>
         outcome === 'rejected' ? reject(new Error('Injected failure')) : resolve(outcome),
       );
-      phone.maxOpenRequestCount = Math.max(phone.maxOpenRequestCount, phone.openRequests.length);
+      recorder.maxOpenRequestCount = Math.max(
+        recorder.maxOpenRequestCount,
+        recorder.openRequests.length,
+      );
     });
   const { showBanner } = services.ads;
   services.ads.showBanner = () => {
-    phone.settingsAtBannerRequests.push(services.storage.getDocument(SETTINGS_KEY));
+    recorder.settingsAtBannerRequests.push(services.storage.getDocument(SETTINGS_KEY));
     return showBanner();
   };
-  return phone;
+  return recorder;
 }
 
-async function performEvent(phone, event) {
+async function performEvent(recorder, event) {
   switch (event.type) {
     case 'tap': {
       await advanceTime(event.delayMs);
@@ -77,35 +83,35 @@ async function performEvent(phone, event) {
       });
     }
     case 'settle':
-      return act(async () => phone.openRequests.shift()?.(event.outcome));
+      return act(async () => recorder.openRequests.shift()?.(event.outcome));
     case 'back':
       return pressAndroidBack();
     case 'foreground':
       return returnToForeground();
     case 'restart':
       // A system dialog closes with the process that opened it.
-      phone.openRequests = [];
-      return restartApp(phone.services, event.url);
+      recorder.openRequests = [];
+      return restartApp(recorder.services, event.url);
   }
 }
 
 it('never opens two requests, or requests a banner before language and consent', async () => {
-  const phones = [];
+  const recorders = [];
 
   await fc.assert(
     fc.asyncProperty(
       fc.constantFrom(...FAKE_AD_MODES),
-      url,
+      urlArbitrary,
       fc.array(eventArbitrary, { minLength: 30, maxLength: 40 }),
       async (adMode, launchUrl, events) => {
-        const phone = createMonitoredPhone(adMode);
-        phones.push(phone);
-        await renderApp(phone.services, launchUrl);
-        for (const event of events) await performEvent(phone, event);
+        const recorder = createRecorder(adMode);
+        recorders.push(recorder);
+        await renderApp(recorder.services, launchUrl);
+        for (const event of events) await performEvent(recorder, event);
         screen.unmount();
 
-        expect(phone.maxOpenRequestCount).toBeLessThanOrEqual(1);
-        for (const settings of phone.settingsAtBannerRequests) {
+        expect(recorder.maxOpenRequestCount).toBeLessThanOrEqual(1);
+        for (const settings of recorder.settingsAtBannerRequests) {
           expect(settings).toMatchObject({
             language: 'en',
             adConsent: expect.stringMatching(/personalised/i),
@@ -117,6 +123,6 @@ it('never opens two requests, or requests a banner before language and consent',
   );
 
   // The runs must reach both kinds of request, or the invariants would hold trivially.
-  expect(phones.some((phone) => phone.maxOpenRequestCount === 1)).toBe(true);
-  expect(phones.some((phone) => phone.settingsAtBannerRequests.length > 0)).toBe(true);
+  expect(recorders.some((recorder) => recorder.maxOpenRequestCount === 1)).toBe(true);
+  expect(recorders.some((recorder) => recorder.settingsAtBannerRequests.length > 0)).toBe(true);
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { advanceTime, pressButton, pressControl, restartApp } from './support/app';
 import { SETTINGS_KEY } from './support/memoryStorage';
@@ -21,6 +21,16 @@ describe('language step', () => {
     await launchFirstRun({ deviceLocale: { ...US_LOCALE, languageCode } });
 
     expect(screen.getByRole('radio', { name })).toBeChecked();
+  });
+
+  it.each([
+    ['English', '1,234,567.8'],
+    ['Deutsch', '1.234.567,8'],
+    ['हिन्दी', '12,34,567.8'],
+  ])('lists %s with the sample number %s', async (name, sampleNumber) => {
+    await launchFirstRun();
+
+    expect(within(screen.getByRole('radio', { name })).getByText(sampleNumber)).toBeOnTheScreen();
   });
 
   it('retranslates at once on a tap', async () => {
@@ -145,6 +155,16 @@ describe('an interrupted first run', () => {
       onboardingDone: false,
     });
     expect(screen.getByText(title)).toBeOnTheScreen();
+  });
+
+  it('asks for Home access again after an interruption at its primer', async () => {
+    const services = await launchAtNotificationPrimer({ permissions: { home: 'notAsked' } });
+    await pressStepButtons('Not now');
+    await allowAndAnswer(services, 'granted');
+    await restartApp(services);
+    await pressStepButtons('Continue', 'Not now', 'Continue');
+
+    expect(screen.getByText('Allow Home access?')).toBeOnTheScreen();
   });
 
   it('keeps a granted permission and its toggle', async () => {

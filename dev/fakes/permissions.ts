@@ -8,7 +8,7 @@ import type { KeyValueStorage, PermissionService } from '@/services';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface FakeDialog {
+interface FakeDialog {
   /** The system surface that the dialog stands in for. */
   surface: 'prompt' | 'settings';
   kind: PermissionKind;

@@ -22,7 +22,7 @@ export function PermissionDialog({ service }: { service: FakePermissionService }
   if (dialog === undefined) return null;
   return (
     <View
-      aria-modal
+      accessibilityViewIsModal
       role="alertdialog"
       style={[StyleSheet.absoluteFill, styles.backdrop, { backgroundColor: palette.backdrop }]}
     >

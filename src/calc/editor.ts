@@ -16,7 +16,7 @@ import { insertText, replaceLeadingOperand, startsWithBinaryOperator } from './t
  * Only "=" gives "evaluated", which sets `lastResult`, and "failed", which sets `error`.
  * "ignored" and "tooLong" change nothing except that they clear `error`.
  */
-export type EditOutcome = 'edited' | 'ignored' | 'tooLong' | 'evaluated' | 'failed';
+type EditOutcome = 'edited' | 'ignored' | 'tooLong' | 'evaluated' | 'failed';
 
 export interface EditResult {
   /** Holds only the fields of EditorState, even if the input state had more. */

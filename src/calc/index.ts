@@ -1,11 +1,5 @@
 export { moveCaret, stepCaret } from './caret';
-export {
-  applyKey,
-  type EditOutcome,
-  type EditResult,
-  insertExpression,
-  setLeadingOperand,
-} from './editor';
+export { applyKey, type EditResult, insertExpression, setLeadingOperand } from './editor';
 export { type EditorState, EMPTY_EDITOR_STATE, openExpression } from './editorState';
 export { evaluateExpression } from './evaluator';
 export { getExactOperand } from './exactOperand';

@@ -7,7 +7,7 @@ import {
 } from './splitExpression';
 import { getLeadingOperand } from './structure';
 
-/** A leading "-" is a sign, so a negative result is never taken for a subtraction. */
+/** False for a leading "-", so that a negative number pasted after "=" starts a new expression. */
 export function startsWithBinaryOperator(text: string): boolean {
   return getFirstToken(text)?.kind === 'operator';
 }
@@ -16,7 +16,9 @@ export function startsWithBinaryOperator(text: string): boolean {
 export function insertText(split: SplitExpression, text: string): SplitExpression {
   if (startsWithBinaryOperator(text)) return insertContinuation(split, text);
 
-  const needsParentheses = text.startsWith('-') && !isAtGroupStart(split.before);
+  // After an operand, a leading "-" subtracts, as in a pasted discount.
+  const needsParentheses =
+    text.startsWith('-') && trimTrailingOperators(split.before) !== split.before;
   return insertSeparated(split, needsParentheses ? parenthesizeLeadingOperand(text) : text);
 }
 

@@ -50,7 +50,7 @@ export function BottomSheet({ onClose, children }: BottomSheetProps): ReactNode 
   return (
     <View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop: insets.top + PADDING * 2 }]}
     >

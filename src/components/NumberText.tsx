@@ -32,10 +32,11 @@ export function NumberText({
           color: color ?? palette.text,
           fontFamily: FONT_FAMILIES[weight],
           fontSize: size,
-          lineHeight: Math.ceil(size * ONEST_LINE_HEIGHT),
           direction: 'ltr',
           writingDirection: 'ltr',
         },
+        // Android does not shrink an explicit line height along with the font size.
+        !textProps.adjustsFontSizeToFit && { lineHeight: Math.ceil(size * ONEST_LINE_HEIGHT) },
         style,
       ]}
       {...textProps}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/theme';
 
@@ -9,6 +9,8 @@ import { SelectionFill } from './SelectionFill';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 4;
+/** iOS has no trait for a tab, so VoiceOver would announce no role at all. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface SegmentedControlProps<Value> {
   role: 'tablist' | 'radiogroup';
@@ -32,7 +34,7 @@ export function SegmentedControl<Value extends string>({
         const isSelected = value === selectedValue;
         const accessibilityProps =
           role === 'tablist'
-            ? ({ role: 'tab', 'aria-selected': isSelected } as const)
+            ? ({ role: TAB_ROLE, 'aria-selected': isSelected } as const)
             : ({ role: 'radio', 'aria-checked': isSelected } as const);
 
         return (

@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DURATIONS_MS, usePalette } from '@/theme';
+import { DURATIONS_MS, MAX_CONTENT_WIDTH, usePalette } from '@/theme';
 
 import { AppText } from './AppText';
 import { useAnnouncement } from './hooks/useAnnouncement';
+import { useIsShortScreen } from './hooks/useIsShortScreen';
 import { Icon, type IconName } from './Icon';
 
 const MARGIN = 10;
+/** A flip cover has the expression where the header would be, so there the bar goes below it. */
+const COVER_SCREEN_OFFSET = 76;
 
 interface TopBarProps {
   message: string;
@@ -19,10 +22,12 @@ interface TopBarProps {
   children?: ReactNode;
 }
 
-/** A message that is announced, and drawn over the screen's header so that it hides no content. */
+/** A message that is announced, and drawn over the screen's header. */
 export function TopBar({ message, color, icon, children }: TopBarProps): ReactNode {
   const { onStrong, shadow } = usePalette();
   const { top, left, right } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const isCoverScreen = useIsShortScreen() && width < MAX_CONTENT_WIDTH;
   const sideMargin = Math.max(left, right) + MARGIN;
   useAnnouncement(message);
 
@@ -34,13 +39,13 @@ export function TopBar({ message, color, icon, children }: TopBarProps): ReactNo
       style={[
         styles.bar,
         {
-          top: top + 4,
+          top: top + (isCoverScreen ? COVER_SCREEN_OFFSET : 4),
           left: sideMargin,
           right: sideMargin,
           backgroundColor: color,
           boxShadow: shadow,
         },
-        children === undefined && styles.untouchable,
+        children === undefined && styles.pointerEventsNone,
       ]}
     >
       {icon && <Icon name={icon} size={20} color={onStrong} />}
@@ -67,6 +72,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: 18,
   },
-  untouchable: { pointerEvents: 'none' },
+  pointerEventsNone: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: 6 },
 });

@@ -11,7 +11,7 @@ export interface TouchableProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control except the keys: a button that dims when pressed or disabled. */
+/** A button that dims when pressed or disabled. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
   return (
     <Pressable

@@ -6,8 +6,8 @@ import type { NumberFormat } from './numberFormat';
 /** The display text between two adjacent caret indices. */
 export interface ExpressionSegment {
   text: string;
-  /** "operator" is a binary operator; "symbol" is a parenthesis, "%" or a sign. */
-  kind: 'operand' | 'operator' | 'symbol';
+  /** True for a binary operator, and false for a sign. */
+  isOperator: boolean;
   /** An index into the canonical expression. */
   startIndex: number;
   /** Exclusive. */
@@ -27,7 +27,7 @@ export function segmentExpression(
 /** Localizes a canonical expression as one string, with spaces around binary operators. */
 export function formatExpression(expression: string, numberFormat: NumberFormat): string {
   return segmentExpression(expression, numberFormat)
-    .map(({ kind, text }) => (kind === 'operator' ? ` ${text} ` : text))
+    .map(({ isOperator, text }) => (isOperator ? ` ${text} ` : text))
     .join('')
     .trim();
 }
@@ -38,17 +38,19 @@ function segmentToken(token: Token, numberFormat: NumberFormat): ExpressionSegme
     case 'number':
       return localizeCharacters(text, numberFormat).map((characterText, offset) => ({
         text: characterText,
-        kind: 'operand',
+        isOperator: false,
         startIndex: startIndex + offset,
         endIndex: startIndex + offset + 1,
       }));
     case 'scientific':
-      return [{ text: formatNumber(text, numberFormat), kind: 'operand', startIndex, endIndex }];
+      return [{ text: formatNumber(text, numberFormat), isOperator: false, startIndex, endIndex }];
     case 'fraction':
-      return [{ text: formatFraction(text, numberFormat), kind: 'operand', startIndex, endIndex }];
+      return [
+        { text: formatFraction(text, numberFormat), isOperator: false, startIndex, endIndex },
+      ];
     default: {
-      const segmentKind = kind === 'operator' ? 'operator' : 'symbol';
-      return [{ text: DISPLAY_SYMBOLS[text] ?? text, kind: segmentKind, startIndex, endIndex }];
+      const isOperator = kind === 'operator';
+      return [{ text: DISPLAY_SYMBOLS[text] ?? text, isOperator, startIndex, endIndex }];
     }
   }
 }

@@ -72,10 +72,13 @@ it('either refuses arbitrary text or inserts it as a well-formed expression', ()
     fc.string({ unit: fc.constantFrom(...'0123456789'.repeat(3), ..."., '+-x/%()e€⁹=\n") }),
   );
 
+  let insertionCount = 0;
+
   fc.assert(
     fc.property(textArbitrary, fc.constantFrom(...NUMBER_FORMATS), (text, numberFormat) => {
       for (const reading of getReadings(parsePastedText(text, numberFormat))) {
         const { state, outcome } = insertExpression(pressKeys('1.5'), reading);
+        insertionCount += 1;
 
         expect(outcome).toBe('edited');
         expect(evaluateExpression(state.expression)).not.toMatchObject({ error: 'syntax' });
@@ -83,4 +86,5 @@ it('either refuses arbitrary text or inserts it as a well-formed expression', ()
     }),
     PROPERTY_OPTIONS,
   );
+  expect(insertionCount).toBeGreaterThan(0);
 });

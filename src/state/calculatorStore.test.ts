@@ -13,10 +13,15 @@ it('counts each failed = so that the display shakes each time', async () => {
 });
 
 it('saves only rows that load again and re-evaluate to their result', async () => {
-  const key = fc.constantFrom(...'01234567899.+-*/%==', 'parenthesis', 'backspace', 'clear');
+  const keyArbitrary = fc.constantFrom(
+    ...'01234567899.+-*/%==',
+    'parenthesis',
+    'backspace',
+    'clear',
+  );
 
   await fc.assert(
-    fc.asyncProperty(fc.array(key, { minLength: 100, maxLength: 200 }), async (keys) => {
+    fc.asyncProperty(fc.array(keyArbitrary, { minLength: 100, maxLength: 200 }), async (keys) => {
       const services = createTestServices();
       const stores = await startStores(services);
       keys.forEach((value) => stores.calculator.getState().pressKey(value));

@@ -89,7 +89,11 @@ export function createCalculatorStore(
       failureCount: 0,
 
       pressKey(key) {
-        commitEdit(applyKey(get(), key));
+        const edit = applyKey(get(), key);
+        commitEdit(edit);
+        const isOperatorKept =
+          key === 'backspace' && edit.outcome === 'ignored' && edit.state.caretIndex > 0;
+        if (isOperatorKept) toast.getState().showToast('operatorRequired');
         onKeyPress();
       },
 

@@ -88,14 +88,17 @@ describe('Undo', () => {
     expect(getEntryIds(stores)).toEqual(initialIds);
   });
 
-  it('stays for 10 s under a screen reader', async () => {
-    const { stores, services, deleteEntry, undoDeletions, initialIds } = await startWithEntries(2);
+  it.each([
+    [9999, ['entry-0', 'entry-1']],
+    [10_000, ['entry-1']],
+  ])('leaves under a screen reader, after %i ms, the rows %j', async (delayMs, expectedIds) => {
+    const { stores, services, deleteEntry, undoDeletions } = await startWithEntries(2);
     services.screenReader.isEnabled.mockResolvedValue(true);
     deleteEntry('entry-0');
-    await jest.advanceTimersByTimeAsync(9999);
+    await jest.advanceTimersByTimeAsync(delayMs);
     undoDeletions();
 
-    expect(getEntryIds(stores)).toEqual(initialIds);
+    expect(getEntryIds(stores)).toEqual(expectedIds);
   });
 
   it('is cancelled by Clear all', async () => {

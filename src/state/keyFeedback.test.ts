@@ -1,4 +1,4 @@
-import { saveExpression, startStores } from '../../tests/support/startStores';
+import { flushPromises, saveExpression, startStores } from '../../tests/support/startStores';
 import { createPendingPromise, createTestServices } from '../../tests/support/testServices';
 
 it.each`
@@ -20,6 +20,7 @@ it.each`
   async ({ ringerMode, vibration, keySound, vibrationCount, soundCount }) => {
     const services = createTestServices({ ringerMode, settings: { vibration, keySound } });
     (await startStores(services)).calculator.getState().pressKey('7');
+    await flushPromises();
 
     expect(services.keyFeedback.playVibration).toHaveBeenCalledTimes(vibrationCount);
     expect(services.keyFeedback.playSound).toHaveBeenCalledTimes(soundCount);

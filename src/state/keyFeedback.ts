@@ -22,6 +22,9 @@ export function createKeyFeedback(
   return function playKeyFeedback() {
     const { vibration, keySound } = settings.getState().settings;
     if (vibration && ringerMode !== 'silent') ignoreRejection(keyFeedback.playVibration());
-    if (keySound && ringerMode === 'normal') ignoreRejection(keyFeedback.playSound());
+    if (keySound && ringerMode === 'normal') {
+      // Android's player blocks JavaScript until the main thread answers, so the key renders first.
+      setTimeout(() => ignoreRejection(keyFeedback.playSound()), 0);
+    }
   };
 }

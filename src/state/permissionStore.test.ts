@@ -23,6 +23,15 @@ it('keeps the answer of a request over a slower read that started before it', as
   expect(permissions.getState().statuses.phone).toBe('granted');
 });
 
+it('counts a rejected request as denied', async () => {
+  const services = createTestServices();
+  services.permissions.requestPermission.mockRejectedValue(new Error('Injected failure'));
+  const { permissions } = await startStores(services);
+  await permissions.getState().requestPermission('phone');
+
+  expect(permissions.getState().statuses.phone).toBe('denied');
+});
+
 it('treats a status that cannot be read as denied', async () => {
   const services = createTestServices();
   services.permissions.getStatus.mockRejectedValue(new Error('Injected failure'));

@@ -2,9 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DocumentName } from '@/storage/documentFormat';
 
-export type StorageFaultId = `${DocumentName}.${'readFailed' | 'writeFailed' | 'damaged'}`;
+type StorageFaultId = `${DocumentName}.${'readFailed' | 'writeFailed' | 'damaged'}`;
 
-export interface StorageFault {
+interface StorageFault {
   id: StorageFaultId;
   /** Repeats the failed operation. Null when the fault is only a notification. */
   retry: (() => Promise<void>) | null;

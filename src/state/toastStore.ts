@@ -2,7 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 const TOAST_TIMEOUT_MS = 2500;
 
-type ToastMessage = 'copied' | 'copyFailed' | 'expressionTooLong' | 'systemSettingsFailed';
+type ToastMessage =
+  'copied' | 'copyFailed' | 'expressionTooLong' | 'operatorRequired' | 'systemSettingsFailed';
 
 interface ToastState {
   message: ToastMessage | null;

@@ -63,6 +63,11 @@ export async function pressButton(name) {
   await pressControl('button', name);
 }
 
+export async function selectTab(name) {
+  fireEvent.press(screen.getByLabelText(name));
+  await advanceTime(0);
+}
+
 export async function longPressElement(element) {
   fireEvent(element, 'longPress');
   await advanceTime(0);

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,7 @@ import { SCREEN_MARGIN } from '@/theme';
 
 import { Screen } from '../Screen';
 import { StorageFaultBar } from '../StorageFaultBar';
+import { TouchGuard } from '../TouchGuard';
 import { AdBanner } from './AdBanner';
 import { CalculatorHeader, NavigationButtons } from './CalculatorHeader';
 import { Display } from './Display';
@@ -18,12 +20,13 @@ import { PasteSheet } from './PasteSheet';
 export function CalculatorView(): ReactNode {
   const window = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const hasBanner = useAdStore((state) => state.banner !== null);
   const [isPasteOpen, setIsPasteOpen] = useState(false);
 
   const sideInset = Math.max(left, right);
   const area = { width: window.width - 2 * sideInset, height: window.height - top - bottom };
-  const { layout, paneWidth, display, keypad, hasRoomForBanner } = computeGeometry(area, hasBanner);
+  const { layout, paneWidth, display, keypad, canFitBanner } = computeGeometry(area, hasBanner);
   const isCompact = layout === 'compact';
 
   return (
@@ -42,9 +45,11 @@ export function CalculatorView(): ReactNode {
           </View>
           <HelperStrip width={paneWidth} isCompact={isCompact} />
         </View>
-        <Keypad {...keypad} />
+        <TouchGuard isCovered={isPasteOpen || !isFocused}>
+          <Keypad {...keypad} />
+        </TouchGuard>
       </View>
-      {hasRoomForBanner && <AdBanner />}
+      {canFitBanner && <AdBanner />}
       <StorageFaultBar />
     </Screen>
   );

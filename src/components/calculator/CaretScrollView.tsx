@@ -36,7 +36,11 @@ export function CaretScrollView({
     const offset = Math.min(maxOffset, Math.max(minOffset, scrollOffset));
     scrollViewRef.current?.scrollTo({ x: Math.max(0, offset), animated: false });
   });
-  useEffect(() => revealCaret(), [caretOffset, hiddenWidth]);
+  useEffect(() => {
+    // Android runs a scroll command before the same frame's layout, and clamps it to the old width.
+    const frameId = requestAnimationFrame(() => revealCaret());
+    return () => cancelAnimationFrame(frameId);
+  }, [caretOffset, hiddenWidth]);
 
   return (
     <View style={styles.fill}>

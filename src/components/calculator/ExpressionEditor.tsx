@@ -9,7 +9,7 @@ import { useLocale } from '../hooks/useLocale';
 import { NumberText } from '../NumberText';
 import { CaretScrollView } from './CaretScrollView';
 import type { DisplayMetrics } from './displayMetrics';
-import { estimateExpressionWidth, findCaretIndex } from './expressionLayout';
+import { estimateExpressionWidth, findCaretIndex, getSegmentsBefore } from './expressionLayout';
 import { ExpressionText } from './ExpressionText';
 import { useExpressionAccessibility } from './useExpressionAccessibility';
 
@@ -35,7 +35,7 @@ export function ExpressionEditor({ metrics, onRequestPaste }: ExpressionEditorPr
   const touchOffsetRef = useRef<number | null>(null);
 
   const segments = segmentExpression(expression, numberFormat);
-  const segmentsBeforeCaret = segments.filter(({ endIndex }) => endIndex <= caretIndex);
+  const segmentsBeforeCaret = getSegmentsBefore(segments, caretIndex);
   const widthInEm = estimateExpressionWidth(segments);
   const caretPosition =
     widthInEm === 0 ? 0 : estimateExpressionWidth(segmentsBeforeCaret) / widthInEm;
@@ -47,7 +47,7 @@ export function ExpressionEditor({ metrics, onRequestPaste }: ExpressionEditorPr
   const lineHeight = Math.ceil(expressionSize * ONEST_LINE_HEIGHT);
   const accessibilityProps = useExpressionAccessibility(segments, onRequestPaste);
 
-  /** A screen reader's click has no touch position, and leaves the caret where it is. */
+  /** TalkBack's click has no touch position, and leaves the caret where it is. */
   function moveCaretToTouch(): void {
     if (touchOffsetRef.current === null) return;
     const lineOffset = Math.max(0, viewportWidth - lineWidth);

@@ -22,11 +22,17 @@ function selectHint({
   mode,
   expression,
   lastResult,
+  savedTag,
   reusedFill,
 }: CalculatorState): Mode | 'tankReach' | 'reusedFill' {
-  if (mode === 'Range' && lastResult !== null && isSingleDivision(expression)) return 'tankReach';
+  const hasRangeResult = lastResult !== null && savedTag === 'Range';
+  if (mode === 'Range' && hasRangeResult && isSingleDivision(expression)) return 'tankReach';
   if (mode === 'Cost' && reusedFill !== null) return 'reusedFill';
   return mode;
+}
+
+function shouldOfferLastFill({ mode, lastResult, reusedFill }: CalculatorState): boolean {
+  return mode === 'Cost' && (reusedFill === null || lastResult !== null);
 }
 
 interface HelperStripProps {
@@ -38,9 +44,9 @@ export function HelperStrip({ width, isCompact }: HelperStripProps): ReactNode {
   const { t, i18n } = useTranslation();
   const palette = usePalette();
   const hint = useCalculatorStore(selectHint);
+  const offersLastFill = useCalculatorStore(shouldOfferLastFill);
   const { gap, chipHeight, hintHeight } = STRIP_METRICS[isCompact ? 'compact' : 'regular'];
 
-  const offersLastFill = hint === 'Cost';
   // The compact hint row is too low for a button, so there it joins the chips.
   const hasFourthChip = offersLastFill && isCompact;
   const labelLength = HELPER_MODES.map((mode) => t(`modes.${mode}`)).join('').length;

@@ -42,7 +42,6 @@ export const KeypadKey = memo(function KeypadKey({
       onLongPress={value === 'backspace' ? clearExpression : undefined}
     >
       <View
-        testID="keycap"
         style={[
           styles.circle,
           { width: keyDiameter, height: keyDiameter, backgroundColor, boxShadow },

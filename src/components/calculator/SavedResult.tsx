@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { segmentExpression } from '@/format';
-import { useCalculatorStore } from '@/state/hooks';
+import { useCalculatorStore, useStorageFaultStore } from '@/state/hooks';
 import { DURATIONS_MS, fitFontSize, usePalette } from '@/theme';
 
 import { Badge } from '../Badge';
@@ -35,6 +35,10 @@ export function SavedResult({ result, metrics, onRequestPaste }: SavedResultProp
   const { numberFormat, direction } = useLocale();
   const expression = useCalculatorStore((state) => state.expression);
   const savedTag = useCalculatorStore((state) => state.savedTag);
+  const isStored = useStorageFaultStore(
+    ({ faults }) =>
+      !faults.some(({ id }) => id === 'history.readFailed' || id === 'history.writeFailed'),
+  );
   const moveCaret = useCalculatorStore((state) => state.moveCaret);
 
   const segments = segmentExpression(expression, numberFormat);
@@ -56,12 +60,14 @@ export function SavedResult({ result, metrics, onRequestPaste }: SavedResultProp
       <View style={isShort ? styles.inlineHeader : styles.stackedHeader}>
         <View style={styles.badge}>
           <View style={{ direction }}>
-            <Badge
-              icon="check"
-              label={isShort ? tagName : t('calculator.savedAs', { tag: tagName })}
-              tone={{ strong: tagColor, tint: isShort ? 'transparent' : palette.surface }}
-              maxFontScale={isShort ? 1 : 1.2}
-            />
+            {isStored && (
+              <Badge
+                icon="check"
+                label={isShort ? tagName : t('calculator.savedAs', { tag: tagName })}
+                tone={{ strong: tagColor, tint: isShort ? 'transparent' : palette.surface }}
+                maxFontScale={isShort ? 1 : 1.2}
+              />
+            )}
           </View>
         </View>
         <View style={styles.row}>

@@ -5,7 +5,7 @@ import type { Size } from './geometry';
 /** From this height the display shows its text at full size. */
 const FULL_HEIGHT = 156;
 /** Below this height the badge shares a line with the evaluated expression. */
-const MIN_ROOMY_HEIGHT = 124;
+const MIN_REGULAR_HEIGHT = 124;
 /** The height that the text of a short display would need at full size. */
 const SHORT_CONTENT_HEIGHT = 112;
 
@@ -25,7 +25,7 @@ export interface DisplayMetrics {
 }
 
 export function computeDisplayMetrics({ width, height }: Size): DisplayMetrics {
-  const isShort = height < MIN_ROOMY_HEIGHT;
+  const isShort = height < MIN_REGULAR_HEIGHT;
   const scale = isShort
     ? Math.min(0.8, height / SHORT_CONTENT_HEIGHT)
     : Math.min(1, height / FULL_HEIGHT);

@@ -12,8 +12,7 @@ interface TextRun {
 
 export function mergeSegments(segments: readonly ExpressionSegment[]): TextRun[] {
   const runs: TextRun[] = [];
-  for (const { text, kind } of segments) {
-    const isOperator = kind === 'operator';
+  for (const { text, isOperator } of segments) {
     const lastRun = runs.at(-1);
     if (lastRun !== undefined && !lastRun.isOperator && !isOperator) lastRun.text += text;
     else runs.push({ text, isOperator });
@@ -21,8 +20,15 @@ export function mergeSegments(segments: readonly ExpressionSegment[]): TextRun[]
   return runs;
 }
 
-function estimateSegmentWidth({ text, kind }: ExpressionSegment): number {
-  return estimateTextWidth(text) + (kind === 'operator' ? 2 * OPERATOR_MARGIN : 0);
+export function getSegmentsBefore(
+  segments: readonly ExpressionSegment[],
+  caretIndex: number,
+): ExpressionSegment[] {
+  return segments.filter(({ endIndex }) => endIndex <= caretIndex);
+}
+
+function estimateSegmentWidth({ text, isOperator }: ExpressionSegment): number {
+  return estimateTextWidth(text) + (isOperator ? 2 * OPERATOR_MARGIN : 0);
 }
 
 /** In em. */
@@ -48,7 +54,7 @@ export function truncateStart(
 ): readonly ExpressionSegment[] {
   if (estimateExpressionWidth(segments) <= maxWidth) return segments;
 
-  const ellipsis: ExpressionSegment = { text: '…', kind: 'symbol', startIndex: 0, endIndex: 0 };
+  const ellipsis: ExpressionSegment = { text: '…', isOperator: false, startIndex: 0, endIndex: 0 };
   const visibleSegments = [ellipsis, ...segments];
   while (visibleSegments.length > 1 && estimateExpressionWidth(visibleSegments) > maxWidth) {
     visibleSegments.splice(1, 1);

@@ -9,14 +9,14 @@ const AREAS = Object.entries(SCREEN_SIZES).flatMap(([name, { width, height, inse
   ],
 ]);
 
-function measureContent({ layout, paneWidth, display, keypad, hasRoomForBanner }) {
+function measureContent({ layout, paneWidth, display, keypad, canFitBanner }) {
   const { gap, chipHeight, hintHeight } =
     STRIP_METRICS[layout === 'compact' ? 'compact' : 'regular'];
   const paneHeight =
     (layout === 'compact' ? 0 : HEADER_HEIGHT) + display.height + gap + chipHeight + hintHeight;
   const keypadWidth = keypad.cellWidth * keypad.grid.columnCount;
   const keypadHeight = keypad.cellHeight * keypad.grid.rows.length;
-  const bannerHeight = hasRoomForBanner ? BANNER_HEIGHT : 0;
+  const bannerHeight = canFitBanner ? BANNER_HEIGHT : 0;
   return layout === 'landscape' || layout === 'unfolded'
     ? { width: paneWidth + keypadWidth, height: Math.max(paneHeight, keypadHeight) + bannerHeight }
     : { width: Math.max(paneWidth, keypadWidth), height: paneHeight + keypadHeight + bannerHeight };

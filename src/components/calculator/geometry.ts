@@ -46,14 +46,14 @@ export interface KeypadGeometry {
   keyDiameter: number;
 }
 
-export interface CalculatorGeometry {
+interface CalculatorGeometry {
   /** `stacked` suits a phone and `compact` a flip cover; the others put the keypad beside the display. */
   layout: 'stacked' | 'compact' | 'landscape' | 'unfolded';
   /** The width of the header and the helper strip. */
   paneWidth: number;
   display: Size;
   keypad: KeypadGeometry;
-  hasRoomForBanner: boolean;
+  canFitBanner: boolean;
 }
 
 /** Lays the Calculator out in `area`, the window less its insets. A banner never resizes the keys. */
@@ -69,10 +69,10 @@ function computeStackedGeometry(area: Size, hasBanner: boolean): CalculatorGeome
   const sharedHeight = area.height - HEADER_HEIGHT - getStripHeight('regular') - BOTTOM_PADDING;
   const keypad = fitKeypad(TALL_GRID, paneWidth, sharedHeight - PREFERRED_DISPLAY_HEIGHT.regular);
   const freeHeight = sharedHeight - getKeypadHeight(keypad);
-  const hasRoomForBanner = freeHeight - BANNER_HEIGHT >= MIN_DISPLAY_HEIGHT_WITH_BANNER;
-  const bannerHeight = hasBanner && hasRoomForBanner ? BANNER_HEIGHT : 0;
+  const canFitBanner = freeHeight - BANNER_HEIGHT >= MIN_DISPLAY_HEIGHT_WITH_BANNER;
+  const bannerHeight = hasBanner && canFitBanner ? BANNER_HEIGHT : 0;
   const display = { width: paneWidth, height: freeHeight - bannerHeight };
-  return { layout: 'stacked', paneWidth, display, keypad, hasRoomForBanner };
+  return { layout: 'stacked', paneWidth, display, keypad, canFitBanner };
 }
 
 function computeCompactGeometry(area: Size): CalculatorGeometry {
@@ -84,7 +84,7 @@ function computeCompactGeometry(area: Size): CalculatorGeometry {
     width: paneWidth - 2 * (MIN_TOUCH_SIZE + COMPACT_GAP),
     height: sharedHeight - getKeypadHeight(keypad),
   };
-  return { layout: 'compact', paneWidth, display, keypad, hasRoomForBanner: false };
+  return { layout: 'compact', paneWidth, display, keypad, canFitBanner: false };
 }
 
 function computeSplitGeometry(area: Size): CalculatorGeometry {
@@ -96,14 +96,14 @@ function computeSplitGeometry(area: Size): CalculatorGeometry {
   if (!isUnfolded) {
     const keypad = fitKeypad(SHORT_GRID, width - paneWidth, area.height - 2 * BOTTOM_PADDING);
     const display = { width: paneWidth, height: area.height - HEADER_HEIGHT - stripHeight };
-    return { layout: 'landscape', paneWidth, display, keypad, hasRoomForBanner: false };
+    return { layout: 'landscape', paneWidth, display, keypad, canFitBanner: false };
   }
 
   // The panes are centred, so they leave a banner's height free both above and below.
   const maxHeight = area.height - HEADER_HEIGHT - 2 * BANNER_HEIGHT;
   const keypad = fitKeypad(TALL_GRID, width - paneWidth, maxHeight, UNFOLDED_KEY_HEIGHT_RATIO);
   const display = { width: paneWidth, height: getKeypadHeight(keypad) - stripHeight };
-  return { layout: 'unfolded', paneWidth, display, keypad, hasRoomForBanner: true };
+  return { layout: 'unfolded', paneWidth, display, keypad, canFitBanner: true };
 }
 
 function fitKeypad(

@@ -19,7 +19,8 @@ interface NamedKey {
     | 'decimal'
     | 'backspace'
     | 'equals';
-  symbol: string;
+  /** Absent where the key is drawn as an icon or follows the locale. */
+  symbol?: string;
   emphasis: 'plain' | 'tinted' | 'strong';
 }
 
@@ -32,8 +33,8 @@ const NAMED_KEYS: Partial<Record<Key, NamedKey>> = {
   '%': { name: 'percent', symbol: '%', emphasis: 'tinted' },
   parenthesis: { name: 'parenthesis', symbol: '( )', emphasis: 'tinted' },
   clear: { name: 'clear', symbol: 'C', emphasis: 'tinted' },
-  '.': { name: 'decimal', symbol: '.', emphasis: 'plain' },
-  backspace: { name: 'backspace', symbol: '⌫', emphasis: 'plain' },
+  '.': { name: 'decimal', emphasis: 'plain' },
+  backspace: { name: 'backspace', emphasis: 'plain' },
   '=': { name: 'equals', symbol: '=', emphasis: 'strong' },
 };
 
@@ -46,7 +47,7 @@ interface KeyColors {
 interface KeyAppearance extends KeyColors {
   testID: string;
   label: string;
-  symbol: string;
+  symbol?: string;
   /** The number of open groups on the parenthesis key, and 0 on every other key. */
   openCount: number;
 }

@@ -46,6 +46,8 @@ export function EntryList({ filter, onOpenActions }: EntryListProps): ReactNode 
       data={items}
       renderItem={renderItem}
       itemLayoutAnimation={COLLAPSE_TRANSITION}
+      // On Android, clipping makes a row blink during a layout animation.
+      removeClippedSubviews={false}
       initialNumToRender={12}
       windowSize={5}
       ListHeaderComponent={StorageFaultCards}

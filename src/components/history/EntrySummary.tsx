@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   details: { flexShrink: 1, paddingHorizontal: 2 },
-  number: { flexGrow: 1, flexShrink: 1 },
+  number: { flexGrow: 1, maxWidth: '100%' },
 });

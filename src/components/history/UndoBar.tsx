@@ -70,19 +70,19 @@ export function UndoBar(): ReactNode {
 }
 
 function RemainingTime({ period, color }: { period: UndoPeriod; color: string }): ReactNode {
-  const remainingShare = useSharedValue(1);
+  const remainingRatio = useSharedValue(1);
   const transformOrigin = useLocale().direction === 'rtl' ? 'right' : 'left';
-  const shrinkStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: remainingShare.get() }] }));
+  const shrinkStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: remainingRatio.get() }] }));
 
   useEffect(() => {
     const remainingMs = period.startedAt + period.timeoutMs - Date.now();
-    remainingShare.set(
+    remainingRatio.set(
       withSequence(
         withTiming(remainingMs / period.timeoutMs, { duration: 0 }),
         withTiming(0, { duration: remainingMs, easing: Easing.linear }),
       ),
     );
-  }, [period, remainingShare]);
+  }, [period, remainingRatio]);
 
   return (
     <Animated.View

@@ -10,18 +10,26 @@ import { PERMISSION_ICONS } from '../Icon';
 import { SheetHeader } from '../SheetHeader';
 import { PrimerActions } from './PrimerActions';
 import { PrimerDetails } from './PrimerDetails';
+import { useIsToggleOn } from './useIsToggleOn';
 
 interface PrimerSheetProps {
   kind: PermissionKind;
+  onOpenPrimer: (kind: PermissionKind) => void;
   onClose: () => void;
 }
 
-export function PrimerSheet({ kind, onClose }: PrimerSheetProps): ReactNode {
+export function PrimerSheet({ kind, onOpenPrimer, onClose }: PrimerSheetProps): ReactNode {
   const { t } = useTranslation();
   const requestPermission = usePermissionStore((state) => state.requestPermission);
+  const areNotificationsOn = useIsToggleOn('notifications');
 
   async function allowPermission(): Promise<void> {
-    if ((await requestPermission(kind)) !== null) onClose();
+    const status = await requestPermission(kind);
+    if (status === null) return;
+    // Phone access is of no use without notifications, so their primer follows it.
+    if (kind === 'phone' && status === 'granted' && !areNotificationsOn)
+      onOpenPrimer('notifications');
+    else onClose();
   }
 
   return (

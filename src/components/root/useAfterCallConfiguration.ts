@@ -11,11 +11,11 @@ export function useAfterCallConfiguration(): void {
   const { afterCall } = useStores().services;
   const { settings, isLoaded: areSettingsLoaded } = useSettingsStore((state) => state);
   const { statuses, isLoaded: areStatusesLoaded } = usePermissionStore((state) => state);
-  const isKnown = areSettingsLoaded && areStatusesLoaded;
+  const isStateLoaded = areSettingsLoaded && areStatusesLoaded;
   const enabled = isAfterCallCardEnabled(settings, statuses);
 
   useEffect(() => {
-    if (!isKnown) return;
+    if (!isStateLoaded) return;
     ignoreRejection(
       afterCall.setConfiguration({
         enabled,
@@ -25,5 +25,5 @@ export function useAfterCallConfiguration(): void {
         actionLabel: t('afterCall.action'),
       }),
     );
-  }, [afterCall, enabled, isKnown, t]);
+  }, [afterCall, enabled, isStateLoaded, t]);
 }

@@ -29,6 +29,11 @@ export function AfterCallSection({ onOpenPrimer }: AfterCallSectionProps): React
   const areNotificationsOn = useIsToggleOn('notifications');
   const isAfterCallOn = useIsToggleOn('phone');
 
+  function describeAfterCall(): string {
+    if (statuses.phone !== 'granted') return t('settings.needsPhone');
+    return t(areNotificationsOn ? 'settings.afterCallDescription' : 'settings.needsNotifications');
+  }
+
   if (!statuses.notifications && !statuses.phone) return null;
   return (
     <>
@@ -40,14 +45,7 @@ export function AfterCallSection({ onOpenPrimer }: AfterCallSectionProps): React
         {statuses.phone && (
           <PermissionSwitchRow
             kind="phone"
-            description={t(
-              statuses.phone === 'granted'
-                ? 'settings.afterCallDescription'
-                : 'settings.needsPhone',
-            )}
-            callToAction={
-              isAfterCallOn && !areNotificationsOn ? t('settings.needsNotifications') : undefined
-            }
+            description={describeAfterCall()}
             onOpenPrimer={onOpenPrimer}
           />
         )}
@@ -65,7 +63,7 @@ export function AfterCallSection({ onOpenPrimer }: AfterCallSectionProps): React
 }
 
 interface PermissionSwitchRowProps
-  extends AfterCallSectionProps, Pick<ListRowProps, 'description' | 'callToAction'> {
+  extends AfterCallSectionProps, Pick<ListRowProps, 'description'> {
   kind: ToggledPermissionKind;
 }
 

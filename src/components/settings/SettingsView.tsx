@@ -48,9 +48,7 @@ export function SettingsView(): ReactNode {
   }));
 
   return (
-    <Screen
-      sheet={openSheet && <SettingsSheet name={openSheet} onClose={() => setOpenSheet(null)} />}
-    >
+    <Screen sheet={openSheet && <SettingsSheet name={openSheet} onChange={setOpenSheet} />}>
       <ScreenHeader title={t('settings.title')} />
       <ScrollView contentContainerStyle={contentInsets}>
         <StorageFaultCards />
@@ -115,14 +113,21 @@ export function SettingsView(): ReactNode {
   );
 }
 
-function SettingsSheet({ name, onClose }: { name: SheetName; onClose: () => void }): ReactNode {
+interface SettingsSheetProps {
+  name: SheetName;
+  onChange: (name: SheetName | null) => void;
+}
+
+function SettingsSheet({ name, onChange }: SettingsSheetProps): ReactNode {
+  const closeSheet = (): void => onChange(null);
+
   switch (name) {
     case 'language':
-      return <LanguageSheet onClose={onClose} />;
+      return <LanguageSheet onClose={closeSheet} />;
     case 'adConsent':
-      return <AdConsentSheet onClose={onClose} />;
+      return <AdConsentSheet onClose={closeSheet} />;
     default:
-      return <PrimerSheet kind={name} onClose={onClose} />;
+      return <PrimerSheet kind={name} onOpenPrimer={onChange} onClose={closeSheet} />;
   }
 }
 

@@ -11,10 +11,7 @@ import { CHANGE_TIMING } from '../motion';
 /** The thumb's distance from the centre of the track. */
 const THUMB_OFFSET = 10;
 
-interface SwitchRowProps extends Pick<
-  ListRowProps,
-  'icon' | 'label' | 'description' | 'callToAction'
-> {
+interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'label' | 'description'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }

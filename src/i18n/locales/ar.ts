@@ -57,6 +57,7 @@ export const ar: Translation = {
     copied: 'تم النسخ',
     copyFailed: 'تعذّر النسخ. حاول مرة أخرى.',
     expressionTooLong: 'الحد الأقصى للأحرف: {{limit}}',
+    operatorRequired: 'أدخِل علامة حسابية أخرى لتحل محل هذه',
     systemSettingsFailed: 'تعذّر فتح إعدادات النظام',
   },
   paste: {

@@ -53,6 +53,7 @@ export const de: Translation = {
     copied: 'Kopiert',
     copyFailed: 'Kopieren fehlgeschlagen. Versuch es noch mal.',
     expressionTooLong: 'Maximale Zeichenzahl: {{limit}}',
+    operatorRequired: 'Tippe zum Ersetzen ein anderes Rechenzeichen',
     systemSettingsFailed: 'Systemeinstellungen ließen sich nicht öffnen',
   },
   paste: {

@@ -52,6 +52,7 @@ export const en = {
     copied: 'Copied',
     copyFailed: "Couldn't copy. Try again.",
     expressionTooLong: 'The limit is {{limit}} characters',
+    operatorRequired: 'Type another operator to replace this one',
     systemSettingsFailed: "Couldn't open system settings",
   },
   paste: {

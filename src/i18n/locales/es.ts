@@ -53,6 +53,7 @@ export const es: Translation = {
     copied: 'Copiado',
     copyFailed: 'No se pudo copiar. Vuelve a intentarlo.',
     expressionTooLong: 'Máximo de caracteres: {{limit}}',
+    operatorRequired: 'Toca otro operador para reemplazar este',
     systemSettingsFailed: 'No se pudieron abrir los ajustes del sistema',
   },
   paste: {

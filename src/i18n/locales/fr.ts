@@ -53,6 +53,7 @@ export const fr: Translation = {
     copied: 'Copié',
     copyFailed: 'Copie impossible. Réessayez.',
     expressionTooLong: 'Limite de caractères\u00A0: {{limit}}',
+    operatorRequired: 'Tapez un autre opérateur pour le remplacer',
     systemSettingsFailed: 'Impossible d’ouvrir les paramètres système',
   },
   paste: {

@@ -53,6 +53,7 @@ export const hi: Translation = {
     copied: 'कॉपी हो गया',
     copyFailed: 'कॉपी नहीं हो सका। फिर कोशिश करें।',
     expressionTooLong: 'वर्णों की सीमा: {{limit}}',
+    operatorRequired: 'इसे बदलने के लिए दूसरा चिह्न दबाएँ',
     systemSettingsFailed: 'सिस्टम सेटिंग नहीं खुल सकी',
   },
   paste: {

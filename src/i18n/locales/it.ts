@@ -53,6 +53,7 @@ export const it: Translation = {
     copied: 'Copiato',
     copyFailed: 'Impossibile copiare. Riprova.',
     expressionTooLong: 'Limite di caratteri: {{limit}}',
+    operatorRequired: 'Digita un altro operatore per sostituirlo',
     systemSettingsFailed: 'Impossibile aprire le impostazioni di sistema',
   },
   paste: {

@@ -53,6 +53,7 @@ export const ja: Translation = {
     copied: 'コピーしました',
     copyFailed: 'コピーできませんでした。もう一度お試しください。',
     expressionTooLong: '入力できるのは{{limit}}文字までです',
+    operatorRequired: '別の演算子を押すと置き換えられます',
     systemSettingsFailed: '端末の設定を開けませんでした',
   },
   paste: {

@@ -53,6 +53,7 @@ export const pl: Translation = {
     copied: 'Skopiowano',
     copyFailed: 'Nie udało się skopiować. Spróbuj ponownie.',
     expressionTooLong: 'Limit znaków: {{limit}}',
+    operatorRequired: 'Wpisz inny znak działania, aby go zastąpić',
     systemSettingsFailed: 'Nie udało się otworzyć ustawień systemu',
   },
   paste: {

@@ -53,6 +53,7 @@ export const pt: Translation = {
     copied: 'Copiado',
     copyFailed: 'Não foi possível copiar. Tente de novo.',
     expressionTooLong: 'Limite de caracteres: {{limit}}',
+    operatorRequired: 'Digite outro operador para substituir este',
     systemSettingsFailed: 'Não foi possível abrir as configurações do sistema',
   },
   paste: {

@@ -53,6 +53,7 @@ export const ru: Translation = {
     copied: 'Скопировано',
     copyFailed: 'Не удалось скопировать. Повторите попытку.',
     expressionTooLong: 'Максимум символов: {{limit}}',
+    operatorRequired: 'Чтобы заменить знак, введите другой',
     systemSettingsFailed: 'Не удалось открыть настройки телефона',
   },
   paste: {

@@ -53,6 +53,7 @@ export const tr: Translation = {
     copied: 'Kopyalandı',
     copyFailed: 'Kopyalanamadı. Tekrar deneyin.',
     expressionTooLong: 'Karakter sınırı: {{limit}}',
+    operatorRequired: 'Değiştirmek için başka bir işlem tuşuna basın',
     systemSettingsFailed: 'Sistem ayarları açılamadı',
   },
   paste: {

@@ -24,7 +24,7 @@ export async function updateRefusal(
   try {
     await (isRefusal(status) ? storage.setItem(key, status) : storage.removeItem(key));
   } catch {
-    // The stored refusal only selects a primer's wording, so a failed write must not fail a request.
+    // Without the stored refusal the primer offers Allow again, so a failed write is harmless.
   }
 }
 
