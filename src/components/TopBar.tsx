@@ -12,7 +12,8 @@ import { Icon, type IconName } from './Icon';
 
 const MARGIN = 10;
 /** A flip cover has the expression where the header would be, so there the bar goes below it. */
-const COVER_SCREEN_OFFSET = 76;
+const COVER_SCREEN_FRAME = { marginTop: 76, minHeight: 58 };
+const HEADER_FRAME = { marginTop: 4, minHeight: 50 };
 
 interface TopBarProps {
   message: string;
@@ -38,8 +39,9 @@ export function TopBar({ message, color, icon, children }: TopBarProps): ReactNo
       exiting={FadeOut.duration(DURATIONS_MS.change)}
       style={[
         styles.bar,
+        isCoverScreen ? COVER_SCREEN_FRAME : HEADER_FRAME,
         {
-          top: top + (isCoverScreen ? COVER_SCREEN_OFFSET : 4),
+          top,
           left: sideMargin,
           right: sideMargin,
           backgroundColor: color,
@@ -65,7 +67,6 @@ export function TopBar({ message, color, icon, children }: TopBarProps): ReactNo
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -8,10 +8,8 @@ import { RADII, usePalette } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useLocale } from '../hooks/useLocale';
 import { LanguageList } from '../LanguageList';
-import { ListGroup } from '../ListGroup';
 import { Logo } from '../Logo';
 import { Surface } from '../Surface';
 import { StepFrame } from './StepFrame';
@@ -20,7 +18,6 @@ export function LanguageStep(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const selectedLanguage = useLocale().language;
-  const isShortScreen = useIsShortScreen();
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   const completeStep = useWelcomeStore((state) => state.completeStep);
 
@@ -30,7 +27,6 @@ export function LanguageStep(): ReactNode {
     completeStep('language');
   }
 
-  const languageList = <LanguageList onSelect={(language) => updateSettings({ language })} />;
   const brand = (
     <View style={styles.brand}>
       <Logo size={52} />
@@ -52,20 +48,16 @@ export function LanguageStep(): ReactNode {
       body={t('welcome.languageBody')}
       actions={<Button label={t('common.continue')} onPress={confirmLanguage} />}
     >
-      {isShortScreen ? (
-        <ListGroup>{languageList}</ListGroup>
-      ) : (
-        <Surface style={styles.listCard}>
-          <ScrollView
-            nestedScrollEnabled
-            persistentScrollbar
-            style={[StyleSheet.absoluteFill, styles.list]}
-            contentContainerStyle={styles.listContent}
-          >
-            {languageList}
-          </ScrollView>
-        </Surface>
-      )}
+      <Surface style={styles.listCard}>
+        <ScrollView
+          nestedScrollEnabled
+          persistentScrollbar
+          style={[StyleSheet.absoluteFill, styles.list]}
+          contentContainerStyle={styles.listContent}
+        >
+          <LanguageList onSelect={(language) => updateSettings({ language })} />
+        </ScrollView>
+      </Surface>
     </StepFrame>
   );
 }
@@ -74,7 +66,7 @@ const styles = StyleSheet.create({
   brand: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   brandText: { flex: 1 },
   // The list scrolls inside its card, so the title stays in view while a tap retranslates it.
-  listCard: { flexGrow: 1, minHeight: 200 },
+  listCard: { flexGrow: 1, minHeight: 90 },
   list: { borderRadius: RADII.card },
   listContent: { paddingHorizontal: 16 },
 });

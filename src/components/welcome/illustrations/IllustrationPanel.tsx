@@ -9,7 +9,7 @@ import { TintedPanel } from '../../TintedPanel';
 
 /** Every illustration is drawn at this size, then scaled to its panel. */
 const CANVAS_SIZE = { width: 358, height: 250 };
-const MIN_PANEL_HEIGHT = 132;
+const MIN_PANEL_HEIGHT = 104;
 
 interface IllustrationPanelProps {
   watermarkIcon: IconName;
