@@ -31,7 +31,7 @@ const importZones = [
   },
 ];
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.benchmark.ts', 'tests/**'];
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'coverage', 'screenshots']),
