@@ -111,6 +111,14 @@ describe('flow', () => {
     expect(screen.getByTestId('keypad')).toBeOnTheScreen();
   });
 
+  it('keeps the second half of a double tap on Finish from the keys', async () => {
+    await launchFirstRun();
+    await pressStepButtons(...BUTTONS_BEFORE_FINISH, 'Finish');
+
+    expect(screen.getByTestId('touch-guard')).toContainElement(screen.getByTestId('keypad'));
+    expect(screen.getByTestId('touch-guard')).toHaveStyle({ pointerEvents: 'none' });
+  });
+
   it.each([1, 2])('returns from the privacy policy to the step at index %i', async (stepIndex) => {
     await launchFirstRun();
     await pressStepButtons(...BUTTONS_BEFORE_FINISH.slice(0, stepIndex), 'Privacy policy');

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAdStore } from '@/state/hooks';
+import { useAdStore, useWelcomeStore } from '@/state/hooks';
 import { SCREEN_MARGIN } from '@/theme';
 
 import { Screen } from '../Screen';
@@ -21,6 +21,7 @@ export function CalculatorView(): ReactNode {
   const window = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const wasOpenedByFinish = useWelcomeStore((state) => state.step === 'finish');
   const hasBanner = useAdStore((state) => state.banner !== null);
   const [isPasteOpen, setIsPasteOpen] = useState(false);
 
@@ -45,7 +46,7 @@ export function CalculatorView(): ReactNode {
           </View>
           <HelperStrip width={paneWidth} isCompact={isCompact} />
         </View>
-        <TouchGuard isCovered={isPasteOpen || !isFocused}>
+        <TouchGuard guardsOnMount={wasOpenedByFinish} isCovered={isPasteOpen || !isFocused}>
           <Keypad {...keypad} />
         </TouchGuard>
       </View>
