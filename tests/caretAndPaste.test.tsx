@@ -87,7 +87,17 @@ describe('caret', () => {
     expect(screen.getByText('Type another operator to replace this one')).toBeOnTheScreen();
   });
 
-  it('reopens an evaluated expression on a tap', async () => {
+  it('goes to the tapped position of an evaluated expression', async () => {
+    await launchApp();
+    await touchKeys('40*2=');
+    fireEvent(screen.getByTestId('expression'), 'pressIn', { nativeEvent: { locationX: 13 } });
+    fireEvent.press(screen.getByTestId('expression'));
+    await touchKeys('5');
+
+    expect(screen.getByTestId('expression')).toHaveTextContent('450×2');
+  });
+
+  it('reopens an evaluated expression at its end on a click without a position', async () => {
     await launchApp();
     await touchKeys('40*2=');
     fireEvent.press(screen.getByTestId('expression'));

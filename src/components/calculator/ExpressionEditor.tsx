@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { segmentExpression } from '@/format';
@@ -12,6 +12,7 @@ import type { DisplayMetrics } from './displayMetrics';
 import { estimateExpressionWidth, findCaretIndex, getSegmentsBefore } from './expressionLayout';
 import { ExpressionText } from './ExpressionText';
 import { useExpressionAccessibility } from './useExpressionAccessibility';
+import { useTapHandlers } from './useTapHandlers';
 
 /** A longer expression scrolls instead of shrinking further. */
 const MIN_FONT_SIZE = 24;
@@ -32,7 +33,6 @@ export function ExpressionEditor({ metrics, onRequestPaste }: ExpressionEditorPr
   const moveCaret = useCalculatorStore((state) => state.moveCaret);
   const modeColor = useCalculatorStore((state) => palette.modes[state.mode].strong);
   const [lineWidth, setLineWidth] = useState(viewportWidth);
-  const touchOffsetRef = useRef<number | null>(null);
 
   const segments = segmentExpression(expression, numberFormat);
   const segmentsBeforeCaret = getSegmentsBefore(segments, caretIndex);
@@ -46,14 +46,10 @@ export function ExpressionEditor({ metrics, onRequestPaste }: ExpressionEditorPr
   const textProps = { size, weight: 500, color: palette.text, operatorColor: modeColor } as const;
   const lineHeight = Math.ceil(expressionSize * ONEST_LINE_HEIGHT);
   const accessibilityProps = useExpressionAccessibility(segments, onRequestPaste);
-
-  /** TalkBack's click has no touch position, and leaves the caret where it is. */
-  function moveCaretToTouch(): void {
-    if (touchOffsetRef.current === null) return;
-    const lineOffset = Math.max(0, viewportWidth - lineWidth);
-    moveCaret(findCaretIndex(segments, (touchOffsetRef.current - lineOffset) / lineWidth));
-    touchOffsetRef.current = null;
-  }
+  const lineOffset = Math.max(0, viewportWidth - lineWidth);
+  const tapHandlers = useTapHandlers((offset) =>
+    moveCaret(findCaretIndex(segments, (offset - lineOffset) / lineWidth)),
+  );
 
   return (
     <CaretScrollView
@@ -65,10 +61,7 @@ export function ExpressionEditor({ metrics, onRequestPaste }: ExpressionEditorPr
       <Pressable
         testID="expression"
         android_disableSound
-        onPressIn={({ nativeEvent }) => {
-          touchOffsetRef.current = nativeEvent.locationX;
-        }}
-        onPress={moveCaretToTouch}
+        {...tapHandlers}
         onLongPress={onRequestPaste}
         style={styles.touchArea}
         {...accessibilityProps}
@@ -98,7 +91,6 @@ export function ExpressionEditor({ metrics, onRequestPaste }: ExpressionEditorPr
 }
 
 const styles = StyleSheet.create({
-  // With `box-only`, `locationX` is relative to this view and not to the text under the finger.
   touchArea: {
     flexGrow: 1,
     alignItems: 'flex-end',

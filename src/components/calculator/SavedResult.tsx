@@ -12,9 +12,10 @@ import { useLocale } from '../hooks/useLocale';
 import { NumberText } from '../NumberText';
 import { CopyableNumber } from './CopyableNumber';
 import { MIN_EVALUATED_EXPRESSION_SIZE, type DisplayMetrics } from './displayMetrics';
-import { estimateExpressionWidth, truncateStart } from './expressionLayout';
+import { estimateExpressionWidth, findCaretIndex, truncateStart } from './expressionLayout';
 import { ExpressionText } from './ExpressionText';
 import { useExpressionAccessibility } from './useExpressionAccessibility';
+import { useTapHandlers } from './useTapHandlers';
 
 /** The share of its line that the badge may take on a short display. */
 const INLINE_BADGE_RATIO = 0.5;
@@ -54,6 +55,11 @@ export function SavedResult({ result, metrics, onRequestPaste }: SavedResultProp
       evaluatedExpressionSize,
     ),
   );
+  const visibleSegments = truncateStart(segments, expressionWidth / size - EQUALS_WIDTH);
+  const lineWidth = estimateExpressionWidth(visibleSegments) * size;
+  const tapHandlers = useTapHandlers((offset) =>
+    moveCaret(findCaretIndex(visibleSegments, offset / lineWidth)),
+  );
 
   return (
     <>
@@ -74,13 +80,13 @@ export function SavedResult({ result, metrics, onRequestPaste }: SavedResultProp
           <Pressable
             testID="expression"
             hitSlop={{ top: 18, left: 44 }}
-            onPress={() => moveCaret(expression.length)}
+            {...tapHandlers}
             onLongPress={onRequestPaste}
-            style={styles.row}
+            style={styles.expression}
             {...accessibilityProps}
           >
             <ExpressionText
-              segments={truncateStart(segments, expressionWidth / size - EQUALS_WIDTH)}
+              segments={visibleSegments}
               size={size}
               weight={400}
               color={palette.secondaryText}
@@ -115,5 +121,6 @@ const styles = StyleSheet.create({
   inlineHeader: { flexDirection: 'row', justifyContent: 'space-between' },
   badge: { alignSelf: 'flex-start', maxWidth: '100%', marginLeft: -6 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  expression: { flexDirection: 'row', pointerEvents: 'box-only' },
   equals: { marginLeft: 5 },
 });
