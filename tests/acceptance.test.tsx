@@ -5,6 +5,7 @@ import { DARK_PALETTE } from '@/theme';
 import {
   advanceTime,
   answerDialog,
+  clearHistory,
   getHistoryRows,
   getOpenDialogs,
   launchApp,
@@ -144,9 +145,7 @@ describe('acceptance check 9: delete and clear', () => {
 
   it('stays empty after Clear all and a restart', async () => {
     const services = await launchApp({ entries: [RANGE_ENTRY, FILL_ENTRY], url: '/history' });
-    await pressButton('More options');
-    await pressButton('Clear all');
-    await pressButton('Clear all');
+    await clearHistory();
     await restartApp(services, '/history');
 
     expect(screen.getByText('No entries yet')).toBeOnTheScreen();

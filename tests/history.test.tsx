@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
   advanceTime,
+  clearHistory,
   getHistoryRows,
   launchApp,
   longPressElement,
@@ -163,12 +164,19 @@ describe('Clear all', () => {
     expect(getHistoryRows()).toHaveLength(3);
   });
 
-  it('covers every tag, whichever tab is selected', async () => {
+  it('is not confirmed by the second half of a double tap', async () => {
     await launchHistory();
-    await selectTab('Fill');
     await pressButton('More options');
     await pressButton('Clear all');
     await pressButton('Clear all');
+
+    expect(screen.getByText('Clear all history?')).toBeOnTheScreen();
+  });
+
+  it('covers every tag, whichever tab is selected', async () => {
+    await launchHistory();
+    await selectTab('Fill');
+    await clearHistory();
     await selectTab('All');
 
     expect(screen.getByText('No entries yet')).toBeOnTheScreen();

@@ -106,3 +106,10 @@ export async function answerDialog(services, status) {
 export function getHistoryRows() {
   return screen.queryAllByTestId('history-entry');
 }
+
+export async function clearHistory() {
+  await pressButton('More options');
+  await pressButton('Clear all');
+  await advanceTime(1000);
+  await pressButton('Clear all');
+}

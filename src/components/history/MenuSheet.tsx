@@ -12,8 +12,9 @@ import { Button } from '../Button';
 import { useLocale } from '../hooks/useLocale';
 import { ListRow } from '../ListRow';
 import { SheetHeader } from '../SheetHeader';
+import { TouchGuard } from '../TouchGuard';
 
-/** The menu and the confirmation of Clear all. A double tap on the menu row lands on Cancel. */
+/** The menu and the confirmation of Clear all. */
 export function MenuSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { danger } = usePalette();
@@ -43,7 +44,9 @@ export function MenuSheet({ onClose }: { onClose: () => void }): ReactNode {
             title={t('history.clearTitle')}
             body={t('history.clearBody')}
           />
-          <Button variant="danger" label={t('history.clearAll')} onPress={confirmClear} />
+          <TouchGuard guardsOnMount>
+            <Button variant="danger" label={t('history.clearAll')} onPress={confirmClear} />
+          </TouchGuard>
           <Button variant="muted" label={t('common.cancel')} onPress={onClose} />
         </>
       ) : (
