@@ -17,6 +17,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { DURATIONS_MS, MAX_CONTENT_WIDTH, RADII, usePalette } from '@/theme';
 
 import { useAndroidBackButton } from './hooks/useAndroidBackButton';
+import { useIsShortScreen } from './hooks/useIsShortScreen';
 import { CHANGE_TIMING } from './motion';
 
 const PADDING = 20;
@@ -35,6 +36,7 @@ export function BottomSheet({ onClose, children }: BottomSheetProps): ReactNode 
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const minTopGap = useIsShortScreen() ? 4 : 40;
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   useAndroidBackButton(onClose);
@@ -52,7 +54,7 @@ export function BottomSheet({ onClose, children }: BottomSheetProps): ReactNode 
       role="dialog"
       accessibilityViewIsModal
       onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop: insets.top + PADDING * 2 }]}
+      style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop: insets.top + minTopGap }]}
     >
       <Animated.View
         entering={FadeIn.duration(DURATIONS_MS.transition)}

@@ -35,24 +35,34 @@ export function MessagePanel({
     <TintedPanel
       tone={tone}
       watermark={{ icon, size: 150, alignment: 'flex-end' }}
-      style={styles.panel}
+      style={[styles.panel, isShortScreen && styles.shortPanel]}
     >
       {!isShortScreen && (
         <IconBox icon={icon} size={56} tone={{ strong: palette.onStrong, tint: tone.strong }} />
       )}
-      <AppText variant="sheetTitle" role="heading" style={!isShortScreen && styles.titleBelowIcon}>
+      <AppText
+        variant={isShortScreen ? 'button' : 'sheetTitle'}
+        role="heading"
+        style={!isShortScreen && styles.titleBelowIcon}
+      >
         {title}
       </AppText>
-      <AppText variant="body" color={palette.secondaryText}>
+      <AppText variant={isShortScreen ? 'note' : 'body'} color={palette.secondaryText}>
         {body}
       </AppText>
-      <Button label={actionLabel} onPress={onAction} style={styles.action} />
+      <Button
+        label={actionLabel}
+        onPress={onAction}
+        style={isShortScreen ? styles.shortAction : styles.action}
+      />
     </TintedPanel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { gap: 6, padding: 24 },
+  shortPanel: { padding: 16 },
   titleBelowIcon: { marginTop: 36 },
   action: { marginTop: 16 },
+  shortAction: { marginTop: 6 },
 });

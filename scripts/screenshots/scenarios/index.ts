@@ -82,7 +82,7 @@ export const SCENARIOS: Scenario[] = [
     ...varyStates(`languages/${language}/360x640`, TEXT_STATES, { language, size: '360x640' }),
     ...varyStates(`languages/${language}/280x653`, NARROW_STATES, { language, size: '280x653' }),
   ]),
-  ...varyStates('languages/de/352x339', [...NARROW_STATES, 'fault-history-write'], {
+  ...varyStates('languages/de/352x339', TEXT_STATES, {
     language: 'de',
     size: '352x339',
   }),

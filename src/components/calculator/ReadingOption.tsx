@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
     paddingHorizontal: 20,
-    paddingVertical: 16,
+    paddingVertical: 13,
     borderRadius: RADII.card,
   },
   expression: { flexShrink: 1 },
